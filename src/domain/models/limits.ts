@@ -1,0 +1,22 @@
+/** firestore.rules repeats the limits on stored fields; rule tests compare both. */
+export const LIMITS = {
+  displayNameMinLength: 2,
+  displayNameMaxLength: 40,
+  passwordMinLength: 8,
+  titleMinLength: 5,
+  titleMaxLength: 80,
+  descriptionMaxLength: 4000,
+  townNameMaxLength: 60,
+  minPriceCents: 1,
+  maxPriceCents: 999_999_900,
+  maxPhotoCount: 10,
+  photoMaxSidePixels: 1600,
+  photoMaxBytes: 1_500_000,
+  queryMaxLength: 200,
+  maxFavoriteCount: 500,
+  messageMaxLength: 2000,
+  reportNoteMaxLength: 500,
+  maxListingQueryLimit: 100,
+  listingsPerDay: 50,
+  newConversationsPerHour: 30,
+} as const;

@@ -1,0 +1,9 @@
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export interface Town extends Position {
+  name: string;
+  district: string;
+}

@@ -1,0 +1,6 @@
+export type Unsubscribe = () => void;
+
+export interface Observer<Value> {
+  next(value: Value): void;
+  error(error: unknown): void;
+}
