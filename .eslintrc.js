@@ -28,7 +28,14 @@ const HERMES_MESSAGE = 'Hermes does not implement this API.';
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['.cache/', 'android/', 'ios/', 'functions/lib/', '!.*.js'],
+  ignorePatterns: [
+    '.cache/',
+    'android/',
+    'ios/',
+    'functions/lib/',
+    'dev/web/dist/',
+    '!.*.js',
+  ],
   rules: {
     'react/react-in-jsx-scope': 'off',
     curly: 'error',

@@ -1,0 +1,5 @@
+import type { CloudFunctions, ServerContext } from '../serverContext';
+
+export const createAccountFunctions = (
+  _context: ServerContext,
+): CloudFunctions => ({});

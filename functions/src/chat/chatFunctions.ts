@@ -1,0 +1,5 @@
+import type { CloudFunctions, ServerContext } from '../serverContext';
+
+export const createChatFunctions = (
+  _context: ServerContext,
+): CloudFunctions => ({});

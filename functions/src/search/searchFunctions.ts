@@ -1,0 +1,5 @@
+import type { CloudFunctions, ServerContext } from '../serverContext';
+
+export const createSearchFunctions = (
+  _context: ServerContext,
+): CloudFunctions => ({});
