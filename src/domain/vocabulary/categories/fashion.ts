@@ -1,0 +1,7 @@
+import type { CategoryTerms } from '../categoryTerms';
+
+export const FASHION_TERMS: CategoryTerms = {
+  goods: 'bunda, tenisky',
+  brands: 'Zara',
+  qualifiers: 'dámsky',
+};

@@ -1,0 +1,7 @@
+import type { CategoryTerms } from '../categoryTerms';
+
+export const FURNITURE_TERMS: CategoryTerms = {
+  goods: 'gauč, posteľ, stôl, desk',
+  brands: 'IKEA',
+  qualifiers: 'jedálenský',
+};

@@ -1,0 +1,7 @@
+import type { CategoryTerms } from '../categoryTerms';
+
+export const REAL_ESTATE_TERMS: CategoryTerms = {
+  goods: 'byt, dom',
+  brands: 'novostavba',
+  qualifiers: 'izbový',
+};
