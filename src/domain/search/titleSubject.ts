@@ -1,0 +1,79 @@
+import { foldText } from '../text/foldText';
+import { extractStems } from './matching/extractStems';
+
+/** What a title offers: "Kryt na iPhone 13" offers a cover, not a phone. */
+export interface TitleSubject {
+  stems: string[];
+  /** The stems that can name a kind of thing. The first is the head noun. */
+  nouns: string[];
+  /** The stems that make it another kind of offer than its other nouns suggest. */
+  accessories: string[];
+}
+
+/** Folded words that end the subject. */
+const PREPOSITIONS = 'na pre k ku do od s so z zo v vo za bez for with +';
+
+/** Adjectives that the endings below miss without accents, units and quantities. */
+const MODIFIERS = `nový starý malý veľký pekný krásny čierny biely sivý šedý
+  modrý zelený žltý hnedý zlatý detský dámsky pánsky dievčenský chlapčenský
+  horský cestný mestský zimný letný herný kožený jedálenský kuchynský
+  kancelársky konferenčný záhradný manželský nočný funkčný zachovalý použitý
+  nepoužitý originál retro top super lacno súrne úplne takmer stav sada set pár
+  kus ks veľkosť gb tb cm mm kg kw mini max pro plus new used old`;
+
+/** Makers of several kinds of thing. */
+const BRANDS = `apple samsung sony lg xiaomi huawei lenovo asus acer dell hp
+  philips bosch nikon canon ikea jysk nike adidas puma zara decathlon kellys ctm
+  škoda volkswagen bmw audi mercedes ford opel peugeot renault kia hyundai
+  toyota honda yamaha ktm`;
+
+const ACCESSORIES = `kryt obal puzdro sklo fólia nabíjačka kábel adaptér držiak
+  stojan ovládač remienok batéria displej hra diely disky pneumatiky kolesá
+  nárazník svetlo nosič poťah matrac klietka krmivo pelech prenájom prenajmem`;
+
+const ACCENTED_ADJECTIVE = /[ýáé],?$/;
+const FOLDED_ADJECTIVE = /^.{3,}(?:(?:ov|ick|eln|[vrsd]en)[yae]|aci[ae]?),?$/;
+const NOUN_STEM = /^[a-z]{2,}$/;
+
+const createWordSets = (): Record<
+  'prepositions' | 'modifiers' | 'accessories',
+  Set<string>
+> => {
+  const stemWords = (words: string): Set<string> =>
+    new Set(words.split(/\s+/).flatMap(word => extractStems(word).slice(-1)));
+  return {
+    prepositions: new Set(PREPOSITIONS.split(' ')),
+    modifiers: stemWords(`${MODIFIERS} ${BRANDS}`),
+    accessories: stemWords(ACCESSORIES),
+  };
+};
+
+let wordSets: ReturnType<typeof createWordSets> | undefined;
+
+const isAdjective = (word: string): boolean =>
+  ACCENTED_ADJECTIVE.test(word.normalize('NFC').toLowerCase()) ||
+  FOLDED_ADJECTIVE.test(foldText(word));
+
+export const parseTitleSubject = (title: string): TitleSubject => {
+  const { prepositions, modifiers, accessories } = (wordSets ??=
+    createWordSets());
+  const words = title.split(/\s+/);
+  const adjectives = extractStems(words.filter(isAdjective).join(' '));
+  const isNoun = (stem: string): boolean =>
+    NOUN_STEM.test(stem) && !modifiers.has(stem) && !adjectives.includes(stem);
+  const extractLeadingStems = (wordCount: number): string[] =>
+    extractStems(words.slice(0, wordCount).join(' '));
+
+  // A preposition before any noun ends nothing: "Na predaj bicykel".
+  const endIndex = words.findIndex(
+    (word, index) =>
+      prepositions.has(foldText(word)) &&
+      extractLeadingStems(index).some(isNoun),
+  );
+  const stems = extractLeadingStems(endIndex < 0 ? words.length : endIndex);
+  return {
+    stems,
+    nouns: stems.filter(isNoun),
+    accessories: stems.filter(stem => accessories.has(stem)),
+  };
+};
