@@ -19,6 +19,8 @@ const CLAUSE_BOUNDARY = /[,.](?!\d)|[!?;:\n(+]|\s[-–]\s/;
 /** Phrases whose preposition introduces the offer and not a complement. */
 const OFFER_PHRASE =
   /\b(?:(?:na|k|do) (?:predaj|prodej|prenaj|pronaj|adopci)\w*|for (?:sale|rent|free)|za (?:odvoz|odber)|do dobrych ruk|z dovodu \w+)\b/g;
+/** Words that fold or stem like goods: "doma" (at home), "môže byť" (may be). */
+const HOMOGRAPH = /\b(?:doma|domov|(?:moze|mozu|musi|ma|mal[aio]?|by) byt)\b/g;
 const PREPOSITION =
   / (na|do|pre|k|ku|for|s|so|z|zo|v|vo|od|po|pod|nad|pri|za|bez|with|in|from|vratane)(?= )/;
 const PURPOSE_PREPOSITIONS = new Set(['na', 'do', 'pre', 'k', 'ku', 'for']);
@@ -27,7 +29,7 @@ let termIndex: PhraseIndex<Term> | undefined;
 
 const getTermIndex = (): PhraseIndex<Term> =>
   (termIndex ??= buildPhraseIndex(
-    listTerms().map(term => ({ stems: extractStems(term.text), value: term })),
+    listTerms().map(term => ({ tokens: extractStems(term.text), value: term })),
   ));
 
 /** Returns the terms that start before `stems[endIndex]`. */
@@ -39,7 +41,7 @@ const findTerms = (stems: string[], endIndex = stems.length): Term[] => {
     if (phrase) {
       terms.push(phrase.value);
     }
-    index += phrase?.stems.length ?? 1;
+    index += phrase?.tokens.length ?? 1;
   }
   return terms;
 };
@@ -62,5 +64,6 @@ const readClause = (clauseText: string): Clause => {
 export const readClauses = (text: string): Clause[] =>
   foldText(text)
     .replace(OFFER_PHRASE, ' ')
+    .replace(HOMOGRAPH, ' ')
     .split(CLAUSE_BOUNDARY)
     .map(readClause);

@@ -1,27 +1,51 @@
 import {
   buildPhraseIndex,
   findPhraseAt,
+  type Phrase,
   type PhraseIndex,
 } from './phraseIndex';
 import { splitContentWords } from './splitContentWords';
 import { stem } from './stem';
 import { listSynonymGroups } from './synonymGroups';
 
-const stemContentWords = (text: string): string[] =>
-  splitContentWords(text).map(stem);
+/** Synonyms with their canonical stems, keyed by stems or by exact words. */
+interface SynonymIndexes {
+  stemmed: PhraseIndex<string[]>;
+  exact: PhraseIndex<string[]>;
+}
 
-let synonymIndex: PhraseIndex<string[]> | undefined;
+const buildSynonymIndexes = (): SynonymIndexes => {
+  const stemmed: Phrase<string[]>[] = [];
+  const exact: Phrase<string[]>[] = [];
+  for (const { canonicalName, synonyms } of listSynonymGroups()) {
+    const value = splitContentWords(canonicalName).map(stem);
+    for (const { name, isExact } of synonyms) {
+      const words = splitContentWords(name);
+      if (isExact) {
+        exact.push({ tokens: words, value });
+      } else {
+        stemmed.push({ tokens: words.map(stem), value });
+      }
+    }
+  }
+  return { stemmed: buildPhraseIndex(stemmed), exact: buildPhraseIndex(exact) };
+};
 
-const getSynonymIndex = (): PhraseIndex<string[]> =>
-  (synonymIndex ??= buildPhraseIndex(
-    listSynonymGroups().flatMap(([canonicalName = '', ...synonyms]) => {
-      const canonicalStems = stemContentWords(canonicalName);
-      return synonyms.map(synonym => ({
-        stems: stemContentWords(synonym),
-        value: canonicalStems,
-      }));
-    }),
-  ));
+let synonymIndexes: SynonymIndexes | undefined;
+
+/** Returns the longest synonym that starts at `words[index]`. */
+const findSynonymAt = (
+  words: string[],
+  stems: string[],
+  index: number,
+): Phrase<string[]> | undefined => {
+  synonymIndexes ??= buildSynonymIndexes();
+  const stemmed = findPhraseAt(synonymIndexes.stemmed, stems, index);
+  const exact = findPhraseAt(synonymIndexes.exact, words, index);
+  return exact && exact.tokens.length > (stemmed?.tokens.length ?? 0)
+    ? exact
+    : stemmed;
+};
 
 /**
  * Returns the unique canonical stems of `text` in order of appearance. Listings
@@ -29,17 +53,18 @@ const getSynonymIndex = (): PhraseIndex<string[]> =>
  * search index version.
  */
 export const extractStems = (text: string): string[] => {
-  const stems = stemContentWords(text);
+  const words = splitContentWords(text);
+  const stems = words.map(stem);
   const canonicalStems = new Set<string>();
   let nextIndex = 0;
   stems.forEach((wordStem, index) => {
     if (index < nextIndex) {
       return;
     }
-    const synonym = findPhraseAt(getSynonymIndex(), stems, index);
+    const synonym = findSynonymAt(words, stems, index);
     if (synonym) {
       synonym.value.forEach(canonicalStem => canonicalStems.add(canonicalStem));
-      nextIndex = index + synonym.stems.length;
+      nextIndex = index + synonym.tokens.length;
     } else {
       canonicalStems.add(wordStem);
     }

@@ -1,9 +1,9 @@
 export interface Phrase<Value> {
-  stems: readonly string[];
+  tokens: readonly string[];
   value: Value;
 }
 
-/** Phrases by their first stem, longest first. */
+/** Phrases by their first token, longest first. */
 export type PhraseIndex<Value> = ReadonlyMap<string, Phrase<Value>[]>;
 
 export const buildPhraseIndex = <Value>(
@@ -11,25 +11,28 @@ export const buildPhraseIndex = <Value>(
 ): PhraseIndex<Value> => {
   const phraseIndex = new Map<string, Phrase<Value>[]>();
   const longestFirst = [...phrases].sort(
-    (first, second) => second.stems.length - first.stems.length,
+    (first, second) => second.tokens.length - first.tokens.length,
   );
   for (const phrase of longestFirst) {
-    const [firstStem = ''] = phrase.stems;
-    phraseIndex.set(firstStem, [...(phraseIndex.get(firstStem) ?? []), phrase]);
+    const [firstToken = ''] = phrase.tokens;
+    phraseIndex.set(firstToken, [
+      ...(phraseIndex.get(firstToken) ?? []),
+      phrase,
+    ]);
   }
   return phraseIndex;
 };
 
-/** Returns the longest phrase that starts at `stems[startIndex]`. */
+/** Returns the longest phrase that starts at `tokens[startIndex]`. */
 export const findPhraseAt = <Value>(
   phraseIndex: PhraseIndex<Value>,
-  stems: readonly string[],
+  tokens: readonly string[],
   startIndex: number,
 ): Phrase<Value> | undefined =>
   phraseIndex
-    .get(stems[startIndex] ?? '')
+    .get(tokens[startIndex] ?? '')
     ?.find(phrase =>
-      phrase.stems.every(
-        (phraseStem, offset) => phraseStem === stems[startIndex + offset],
+      phrase.tokens.every(
+        (phraseToken, offset) => phraseToken === tokens[startIndex + offset],
       ),
     );

@@ -9,7 +9,7 @@ const createRules = (minStemLength: number, endings: string): EndingRule[] =>
 /** Case endings of Slovak nouns and adjectives, longest first. */
 const ENDING_RULES = [
   // The higher minimum keeps the "i" of short loanwords: "audio" is not "audi".
-  ...createRules(4, 'iami iach iam iou iom ia ie ii io iu'),
+  ...createRules(4, 'iami iach iam iou iom ium ia ie ii io iu em mi um'),
   ...createRules(3, 'ovia ieho iemu ami ach och ovi eho emu ych ymi ich imi'),
   ...createRules(3, 'ov om ou am ym im ej a e i o u y'),
 ].sort((first, second) => second.ending.length - first.ending.length);
@@ -21,21 +21,23 @@ const RULES_BY_LAST_LETTER = new Map(
   ]),
 );
 
-/** "pes" and "hra" inflect on two consonants, below every rule's minimum. */
-const TWO_CONSONANT_FORM = /^(ps|hr)(?:[aeiouy]|o[mvu]|ovi|[ao]ch|ami?)$/;
-const TWO_CONSONANT_STEMS = new Map([
-  ['pes', 'ps'],
-  ['hier', 'hr'],
+/** The oblique forms of "pes" and "hra" are below every rule's minimum. */
+const TWO_CONSONANT_FORM =
+  /^(ps|hr)(?:[aeiouy]|i[aeu]|o[mvu]|ovi|[ao]ch|ami?)$/;
+const BARE_FORMS = new Map([
+  ['ps', 'pes'],
+  ['hr', 'hier'],
 ]);
 
-/** A stem's own "-am" or "-om", which its bare form loses as an ending. */
-const ENDING_LOOKALIKE = /^(.{3,})[aoiy]m$/;
-/** What is left of the instrumental "-mi" after a consonant: "dvermi". */
-const INSTRUMENTAL_REMAINDER = /^(.{2,}[^aeiouyz])m$/;
+/** A stem's own "-am" or "-em", which its bare form loses as an ending. */
+const ENDING_LOOKALIKE = /^(?:(.{3,})[aoiy]|(.{4,})[eu])m$/;
 /** The vowel that only some forms have: "bicykel", "okien", "pozemok". */
-const FLEETING_VOWEL = /([aeiouyrl][^aeiouy]+)(?:i?e(?=[cklnrv]$)|o(?=[kl]$))/;
+const FLEETING_VOWEL = /([aeiouyrl][^aeiouy]+)(?:i?e(?=[bcklnrv]$)|o(?=[kl]$))/;
 /** The lengthened last syllable of a genitive plural: "kolies". */
-const LENGTHENED_VOWEL = /ie(?=[^aeiouy]+$)/;
+const LENGTHENED_VOWEL = /([aeiouy][^aeiouy]+)i(?=e[^aeiouy]+$)/;
+/** The affixes of "lacnejší" and "najstarší"; also the English plural "-s". */
+const COMPARATIVE =
+  /^(?:naj(?=.{4}))?(?:(.{3,})ejs|(.{3,}[^aeiouy])s|(.{3}s))$/;
 
 const removeEnding = (word: string): string => {
   const rule = RULES_BY_LAST_LETTER.get(word.charAt(word.length - 1))?.find(
@@ -46,9 +48,7 @@ const removeEnding = (word: string): string => {
     return word;
   }
   const base = word.slice(0, -rule.ending.length);
-  return base.endsWith('m')
-    ? base.replace(ENDING_LOOKALIKE, '$1').replace(INSTRUMENTAL_REMAINDER, '$1')
-    : base;
+  return base.endsWith('m') ? base.replace(ENDING_LOOKALIKE, '$1$2') : base;
 };
 
 /**
@@ -56,8 +56,8 @@ const removeEnding = (word: string): string => {
  * and "bicykle" all give "bicykl". `word` must be folded (see `foldText`).
  */
 export const stem = (word: string): string =>
-  TWO_CONSONANT_STEMS.get(word) ??
-  TWO_CONSONANT_FORM.exec(word)?.[1] ??
+  BARE_FORMS.get(TWO_CONSONANT_FORM.exec(word)?.[1] ?? '') ??
   removeEnding(word)
+    .replace(COMPARATIVE, '$1$2$3')
     .replace(FLEETING_VOWEL, '$1')
-    .replace(LENGTHENED_VOWEL, 'e');
+    .replace(LENGTHENED_VOWEL, '$1');

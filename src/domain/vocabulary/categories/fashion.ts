@@ -1,7 +1,25 @@
 import type { CategoryTerms } from '../categoryTerms';
 
 export const FASHION_TERMS: CategoryTerms = {
-  goods: 'bunda, tenisky',
-  brands: 'Zara',
-  qualifiers: 'dámsky',
+  goods: `
+    bunda, šaty, tenisky, topánky, kabelka, kabát, rifle, mikina, tričko,
+    nohavice, hodinky, sveter, košeľa, sukňa, čižmy, oblek, svadobné šaty,
+    zimná bunda, sako, vesta, blúzka, legíny, tepláky, tepláková súprava,
+    šortky, plavky, overal, kostým, kardigán, rolák, tielko, tunika, pončo,
+    parka, vetrovka, páperovka, bomber, kožuch, pyžamo, župan, podprsenka,
+    spodná bielizeň, ponožky, pančuchy, kroj, oblečenie, lodičky, sandále,
+    šľapky, žabky, papuče, baleríny, mokasíny, poltopánky, gumáky, snehule,
+    workery, taška, batoh, kufor, ľadvinka, listová kabelka, peňaženka, opasok,
+    kravata, motýlik, čiapka, šiltovka, klobúk, šál, šatka, rukavice, okuliare,
+    slnečné okuliare, prsteň, náušnice, náramok, náhrdelník, retiazka,
+    prívesok, brošňa, obrúčky, šperky, bižutéria, parfum, boots`,
+  brands: `
+    Nike, Adidas, Zara, New Balance, Puma, Reebok, Converse, Vans, Jordan,
+    Air Max, Guess, Michael Kors, Tommy Hilfiger, Calvin Klein, Levi's,
+    Hugo Boss, Ralph Lauren, Lacoste, Gucci, Prada, Armani, Versace,
+    Louis Vuitton, Desigual, Mango, Orsay, Mohito, Bershka, Timberland,
+    Martens, Crocs, Birkenstock, UGG, Skechers, Tamaris, Lasocki, North Face,
+    Pandora, Swarovski, Casio, Seiko, Tissot, Festina, Rolex`,
+  qualifiers: `
+    dámsky, pánsky`,
 };

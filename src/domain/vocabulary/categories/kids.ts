@@ -1,7 +1,27 @@
 import type { CategoryTerms } from '../categoryTerms';
 
 export const KIDS_TERMS: CategoryTerms = {
-  goods: 'kočík, autosedačka',
-  brands: 'Cybex',
-  qualifiers: 'detský',
+  goods: `
+    kočík, autosedačka, postieľka, Lego, hračky, detský bicykel, odrážadlo,
+    bábika, detské oblečenie, plyšová hračka, stavebnica, puzzle, trojkolka,
+    fusak, vajíčko, vanička, kolíska, ohrádka, chodítko, hojdačka, šmykľavka,
+    pieskovisko, preliezka, prebaľovací pult, prebaľovacia taška,
+    stolička na kŕmenie, rastúca stolička, učiaca veža, cyklosedačka,
+    sedačka na bicykel, cyklovozík, podsedák, ergonomický nosič,
+    šatka na nosenie, zavinovačka, perinka, mantinel, hniezdo pre bábätko,
+    monitor dychu, pestúnka, odsávačka, sterilizátor, ohrievač fliaš, cumlík,
+    nočník, plienky, dupačky, body, capačky, podbradník, hrkálka, hracia deka,
+    kolotoč, hojdací koník, autíčko, autodráha, vláčik, vláčikodráha, kuchynka,
+    domček pre bábiky, kocky, spoločenská hra, RC auto,
+    auto na diaľkové ovládanie, školská taška, školský batoh, aktovka,
+    peračník, leporelo, rozprávky`,
+  brands: `
+    Cybex, Britax, Römer, Maxi-Cosi, Joie, Chicco, Bugaboo, Stokke,
+    Kinderkraft, Peg Perego, Inglesina, Hauck, Nuna, BeSafe, Lionelo, Manduca,
+    Ergobaby, Avent, Medela, Pampers, Duplo, Playmobil, Barbie, Fisher-Price,
+    Hot Wheels, Nerf, Bruder, Schleich, Montessori, Labková patrola, Woom`,
+  qualifiers: `
+    detský, dievčenský, chlapčenský, dojčenský, kojenecký, novorodenecký,
+    bábätko, dieťa, baby, dievčatko, dievča, chlapec, chlapček, novorodenec,
+    batoľa, dojčenie`,
 };

@@ -1,0 +1,33 @@
+import { foldText } from '../text/foldText';
+import { SCAM_SCHEMES } from './scam/scamSchemes';
+import { SCAM_SIGNALS, type ScamSignal } from './scam/scamSignals';
+
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+/** Captures the punctuation, which some signals use as a boundary. */
+const CLAUSE_BOUNDARY = /([,.!?;]+ )/;
+/** A clause that declines something does not ask for it: "zálohu nechcem". */
+const REFUSAL =
+  /\b(?:ne(?:chce|chci|treb|posiel|posil|poslem|platim|zaplatim|dam\b|davam|davaj|pytam|ziadam|klik|otvar|musite|potrebuj|zadav|beriem|budem)|nikdy|nikomu|never|(?:don.?t|do not|won.?t) (?:pay|send|need|want|give)|no (?:deposit|need)|bez zaloh)/;
+/** "In advance" that is not about money: "vopred ďakujem". */
+const COURTESY =
+  /\b(?:(?:vopred|predem|dopredu) (?:vam )?(?:dakuj|dekuj|dik|vdak|zavol|napis|dohod)\w*|(?:dakuj|dekuj|thank|vediet|vedet|zavol|ozv|napis|dohod|know)\w* (?:\w+ ){0,2}(?:vopred|predem|dopredu|in advance))/g;
+
+const normalizeMessage = (text: string): string =>
+  foldText(text)
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
+    .replace(COURTESY, '')
+    .split(CLAUSE_BOUNDARY)
+    .filter(clause => !REFUSAL.test(clause))
+    .join('');
+
+/** Returns whether the chat message `text` fits a known marketplace fraud. */
+export const looksLikeScam = (text: string): boolean => {
+  const message = normalizeMessage(text);
+  const hasSignal = (signal: ScamSignal): boolean =>
+    SCAM_SIGNALS[signal].test(message);
+  return SCAM_SCHEMES.some(
+    ({ required, excluded }) =>
+      required.every(hasSignal) && !(excluded && hasSignal(excluded)),
+  );
+};

@@ -1,0 +1,100 @@
+// Patterns over folded text in Slovak, Czech and English. Each alternative
+// matches from the start of a word, so most of them are stems.
+const matchAny = (...alternatives: RegExp[]): RegExp =>
+  new RegExp(`\\b(?:${alternatives.map(({ source }) => source).join('|')})`);
+
+export const SCAM_SIGNALS = {
+  link: matchAny(
+    /https?:|www\.|odkaz(?!te)|link(?:u|om|em|s)?\b|formular|klikn|click/,
+    /[a-z0-9-]{2,}\.(?:sk|cz|com|net|org|eu|info|online|site|shop|xyz|top|app|example)\b/,
+    /[a-z0-9-]\.[a-z]{2,}\/\w|[a-z0-9]+\.[a-z]{2,}\/\w|naskenuj|oskenuj/,
+  ),
+  money: matchAny(
+    /platb|platob|platit|zaplat|uhrad|peniaz|penaz|peniz|penez|sum[auy]\b|ci?astk|prostri?edk/,
+    /zaloh[auy]\b|kauci|\d+ ?(?:e\b|eur|€)|polovi[cn]|pay|paid|money|funds|deposit/,
+  ),
+  /** The pretext of a phishing page: money that waits for the reader to act. */
+  claim: matchAny(
+    /potvr[dz]|prij[aei][tm]|prijm|obdrz|vyzdvihnite|vyzvednete|prevezmite|prevzatie|zisk/,
+    /vyber(?:te)?\b|over(?:te|en|it)|vypln|zad[ae]j|zada[tn]|dokonc|aktiv[auo]|autoriz|uvoln|prihlas/,
+    /confirm|receive|claim|verif|accept|enter|fill|complete|release|get your/,
+  ),
+  order: matchAny(/objednav|transakc|predaj\b|prodej\b|udaj|order|details/),
+  alreadyPaid: matchAny(
+    /zaplati?l|zapla[tc]en|uhradil|uhra[dz]en|paid/,
+    /(?:platb|peniaz|peniz)\w* (?:\w+ ){0,3}(?:odoslal|odoslan|odeslan|poslal|caka|ceka)/,
+  ),
+  courier: matchAny(
+    /kurier|kuryr|courier|preprav[cn]|dopravc|spedic|doruc|zasielk|zasilk|balik|delivery|shipping|parcel/,
+    /dpd|dhl|gls|ups\b|fedex|tnt|packet|post(?:a|u|y|e|ou)\b/,
+  ),
+  courierWithCash: matchAny(
+    /(?:kurier|kuryr|courier|agent|dpd|dhl|gls|ups|fedex|tnt)[^.?!]{0,60}(?:prin[ei]|don[ei]s|odovzd|pred[a]|doruc|vyplat|bring|deliver)[^.?!,]{0,25}(?:peniaz|peniz|hotovos|cash|money)/,
+    /(?:kurier|kuryr|courier)[^.?!]{0,60}(?:s peniazmi|s penezi|s hotovost|with (?:the )?(?:cash|money))/,
+  ),
+  cashEnvelope: matchAny(
+    /(?:peniaze|penize|hotovost|cash|money) (?:v obalke|v obalce|in an envelope)/,
+  ),
+  releaseFee: matchAny(
+    /(?:aktivacn|overovac|coln|celn|vratn|manipulacn)\w* poplat|(?:insurance|activation|customs|refundable) fee/,
+    /poplat\w* za (?:poist|pojist|aktiv|overen|uvoln|odblok)/,
+    /(?:zaplatte|uhradte|musite (?:\w+ )?(?:zaplatit|uhradit)) (?:\w+ )?(?:poisten|poistn|pojist|clo\b)/,
+  ),
+  fee: matchAny(/poplat|poisten|poistn|pojist|fee\b|insurance/),
+  refund: matchAny(/vrat|vracen|preplat|refund|send (?:\w+ ){0,3}back/),
+  overpayment: matchAny(
+    /omylom|omylem|preplat[oek]|by mistake|accidentally|overpa/,
+  ),
+  cardData: matchAny(
+    /(?:cisl|udaj|detail|platnost|expirac)\w* (?:(?:z|zo|ze|o|k|ku|na|od|vas\w*|svoj\w*|tvoj\w*|sve|platobn\w*|platebn\w*|bankov\w*|kreditn\w*|debetn\w*|zadn\w*|stran\w*) ){0,4}(?:kart[aeuy]\b|kreditk)/,
+    /(?:zad[ae]j|vloz|over|prepoj)\w* (?:tam |svoju |vasu |svou )?(?:platobnu |platebni |bankovu )?kartu/,
+    /(?:od|vy)?fot\w* (?:\w+ ){0,2}(?:platob|plateb|bankov|kreditn|debetn)\w* kart/,
+    /cv[vc]2?\b|zostat\w* na (?:vas\w* )?(?:karte|ucte)|card (?:number|detail|info|data)/,
+  ),
+  secretCode: matchAny(
+    /(?:overovac|autorizacn|potvr[dz]ovac|verifikacn|sms|(?:6|sest)[ -]?mi?e?stn)\w*[ -]kod/,
+    /(?:kod|code)\w*,? (?:\w+ ){0,5}(?:sms|z banky|zo spravy|prisiel|prisel|pride|prijde|dostan|dostal|received|got)/,
+    /(?:verification|confirmation|sms|digit|one-time) code/,
+  ),
+  credentials: matchAny(/hesl[oa]|prihlasovac|pin\b|password|login/),
+  bank: matchAny(/bank|internetbank|kart[aeuy]\b|paypal|card/),
+  identityCopy: matchAny(
+    /(?:(?:od|vy)?fot|kopi|sken|scan|photo|copy|picture)\w* (?:\w+ ){0,3}(?:obciansk|obcian|obcan|op\b|id\b|passport)/,
+  ),
+  messenger: matchAny(/what?s ?app?|w?v?[ao][tc]sapp?|telegram|viber|wa\.me/),
+  email: matchAny(/e-?mail|mail/),
+  inAdvance: matchAny(
+    /vopred|dopredu|predem|in advance|up ?front|pred (?:obhliadk|prohlidk)|before (?:the )?viewing/,
+    /(?:najprv|najskor|nejdriv|nejprve)\w* (?:\w+ ){0,2}(?:posl|zaplat|uhrad|platb|peniaz)|(?:pay|send|transfer)\w* (?:\w+ ){0,3}first/,
+  ),
+  deposit: matchAny(
+    /zaloh[auy]\b|kauci|depozit|rezervacn\w* poplat|deposit|reservation fee/,
+  ),
+  transfer: matchAny(
+    /posl[iea]|zasl[iea]|uhrad|preved|prevod(?:om|em)?\b|zaplatte|na (?:\w+ )?ucet|iban|revolut|send|transfer|wire/,
+  ),
+  absence: matchAny(
+    /zahranic|v cudzine|v cizine|mimo (?:slovensk|republik)|na misii|abroad|overseas|out of the country/,
+  ),
+  /** A way to pay only once the goods are in sight. */
+  safePayment: matchAny(
+    /dobierk|dobirk|osobn[eyi]\w*\b(?! udaj)|na mi?e?ste|in person|on (?:delivery|pickup|collection)/,
+    /(?:pri|po|na) (?:prevzati\b|odovzdani|predani|podpis|obhliadk|prohlidc|stretnuti)/,
+  ),
+  untraceablePayment: matchAny(
+    /western union|money ?gram|paysafe|friends (?:and|&) family/,
+    /(?:plat|zaplat|uhrad|pay|posl|send)\w* (?:\w+ ){0,4}(?:bitcoin|btc|usdt|[ck]rypt|gift card|darcekov\w* kart)/,
+  ),
+  voucher: matchAny(
+    /(?:darcekov|darkov|steam|itunes|google play|dobijac)\w* (?:kart|kupon|pouk)|gift card/,
+  ),
+  code: matchAny(/kod(?:y|u|ov)?\b|code/),
+  accountThreat: matchAny(
+    /(?:ucet|konto|inzerat|profil|account|listing)\w* (?:\w+ ){0,4}(?:zablok|pozastav|deaktiv|obmedz|zrusen|vymazan|suspend|blocked|locked)/,
+  ),
+  heldPayment: matchAny(
+    /(?:platb|peniaz|peniz|suma|prostri?edk|payment|money|funds)\w* (?:\w+ ){0,4}(?:zadrz|pozastav|z?a?blokovan|uvoln|on hold|released)/,
+  ),
+};
+
+export type ScamSignal = keyof typeof SCAM_SIGNALS;

@@ -1,0 +1,30 @@
+export const ATTRIBUTE_SYNONYMS = `
+detský, deti, kids, child, children
+dámsky, women, ladies
+pánsky, =mens
+dievčenský, dívčí, girls
+chlapčenský, chlapecký, boys
+horský, mountain
+elektrický, electric
+herný, gaming
+bezdrôtový, bezdrátový, wireless
+kancelársky, office
+jedálenský, jídelní, dining
+záhradný, garden
+rohový, corner
+zimný, winter
+letný, summer
+svadobný, svatební, wedding
+drevený, wooden
+kožený, leather
+kovový, metal
+čierny, černý, black
+biely, bílý, =white
+šedý, sivý, =grey, =gray
+červený, =red
+modrý, =blue
+zelený, green
+žltý, žlutý, yellow
+hnedý, brown
+ružový, pink
+`;

@@ -1,0 +1,66 @@
+export const FASHION_SYNONYMS = `
+bunda, jacket
+kabát, coat
+nohavice, gate, kalhoty, trousers, =pants
+rifle, džínsy, džíny, jeans
+tričko, triko, T-shirt, tshirt
+košeľa, košile, shirt
+sveter, pulóver, sweater
+mikina, hoodie, sweatshirt
+šaty, =šiat, =dress
+sukňa, skirt
+šortky, kraťasy, shorts
+plavky, swimsuit
+topánky, obuv, boty, =shoe, shoes
+tenisky, botasky, sneakers
+čižmy, kozačky
+kabelka, handbag
+taška, =bag
+batoh, ruksak, backpack
+kufor, kufr, suitcase
+peňaženka, peněženka, wallet
+čiapka, čapica, čepice
+rukavice, glove, gloves
+okuliare, brýle, glasses
+prsteň, prstienok
+náušnice, earrings
+oblečenie, clothes, clothing
+parfum, parfém, voňavka, =perfume
+`;
+
+export const KIDS_SYNONYMS = `
+kočík, kočiar, kočiarik, kočárek, stroller, =pram, pushchair
+autosedačka, auto sedačka, car seat
+postieľka, postýlka, =cot, crib
+kolíska, kolébka, cradle
+hračka, toy, toys
+bábika, panenka, doll
+plyšová hračka, plyšák
+odrážadlo, odrážedlo, balance bike
+hojdačka, houpačka
+šmykľavka, šmýkačka, skluzavka
+plienky, diapers, nappies
+spoločenská hra, stolová hra, dosková hra, board game
+hra, =game, games
+kniha, knižka, book
+`;
+
+export const ANIMALS_SYNONYMS = `
+pes, psík, psíček, pejsek, dog
+šteniatko, šteňatá, štěňátko, puppy, puppies
+mačka, =cat
+mačiatko, =kotě, koťátko, kitten, kittens
+králik, rabbit
+škrečok, křeček, hamster
+morča, morčatá, morčiatko, morské prasiatko, guinea pig
+papagáj, papoušek, parrot
+korytnačka, želva, turtle, tortoise
+sliepka, slepice
+kôň, kůň, =horse
+akvárium, akvárko, aquarium
+klietka, klec, =cage
+pelech, peliešok
+vôdzka, vodítko, leash
+nemecký ovčiak, vlčiak, německý ovčák, German shepherd
+yorkshire, jorkšír, yorkšír, york
+`;
