@@ -7,7 +7,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const CLAUSE_BOUNDARY = /([,.!?;]+ )/;
 /** A clause that declines something does not ask for it: "zálohu nechcem". */
 const REFUSAL =
-  /\b(?:ne(?:chce|chci|treb|posiel|posil|poslem|platim|zaplatim|dam\b|davam|davaj|pytam|ziadam|klik|otvar|musite|potrebuj|zadav|beriem|budem)|nikdy|nikomu|never|(?:don.?t|do not|won.?t) (?:pay|send|need|want|give)|no (?:deposit|need)|bez zaloh)/;
+  /\b(?:ne(?:chce|chci|treb|posiel|posil|poslem|platim|zaplatim|dam\b|davam|davaj|pytam|ziadam|klik|otvar|musite|potrebuj|zadav|beriem|budem|robim|mozem)|nie je mozn|neni mozn|neda\b|nejde|not possible|nikdy|nikomu|never|(?:don.?t|do not|won.?t) (?:pay|send|need|want|give)|no (?:deposit|need)|bez zaloh)/;
 /** "In advance" that is not about money: "vopred ďakujem". */
 const COURTESY =
   /\b(?:(?:vopred|predem|dopredu) (?:vam )?(?:dakuj|dekuj|dik|vdak|zavol|napis|dohod)\w*|(?:dakuj|dekuj|thank|vediet|vedet|zavol|ozv|napis|dohod|know)\w* (?:\w+ ){0,2}(?:vopred|predem|dopredu|in advance))/g;

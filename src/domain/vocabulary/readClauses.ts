@@ -16,9 +16,9 @@ export interface Clause {
 }
 
 const CLAUSE_BOUNDARY = /[,.](?!\d)|[!?;:\n(+]|\s[-–]\s/;
-/** Phrases whose preposition introduces the offer and not a complement. */
+/** Phrases about the offer or its reason: "na predaj", "vypratávam byt". */
 const OFFER_PHRASE =
-  /\b(?:(?:na|k|do) (?:predaj|prodej|prenaj|pronaj|adopci)\w*|for (?:sale|rent|free)|za (?:odvoz|odber)|do dobrych ruk|z dovodu \w+)\b/g;
+  /\b(?:(?:na|k|do) (?:predaj|prodej|prenaj|pronaj|adopci)\w*|for (?:sale|rent|free)|za (?:odvoz|odber)|do dobrych ruk|(?:z dovodu|vypratav\w+|rekonstruujem\w*) \w+)\b/g;
 /** Words that fold or stem like goods: "doma" (at home), "môže byť" (may be). */
 const HOMOGRAPH = /\b(?:doma|domov|(?:moze|mozu|musi|ma|mal[aio]?|by) byt)\b/g;
 const PREPOSITION =

@@ -7,13 +7,14 @@ import { FURNITURE_TERMS } from './categories/furniture';
 import { KIDS_TERMS } from './categories/kids';
 import { REAL_ESTATE_TERMS } from './categories/realEstate';
 import { SPORT_TERMS } from './categories/sport';
+import { UNCATEGORIZED_GOODS } from './categories/uncategorized';
 import { splitTerms, type CategoryTerms } from './categoryTerms';
 
 export type TermKind = keyof CategoryTerms;
 
 export interface Term {
   text: string;
-  category: Category;
+  category: Category | null;
   kind: TermKind;
   /** Index in its list; lower is more common. */
   rank: number;
@@ -32,15 +33,19 @@ const TERMS_BY_CATEGORY: Record<Category, CategoryTerms> = {
   realEstate: REAL_ESTATE_TERMS,
 };
 
-/** Parses the terms of all categories. Callers cache what they build from it. */
-export const listTerms = (): Term[] =>
-  CATEGORIES.flatMap(category =>
+const parseTerms = (
+  termList: string,
+  category: Category | null,
+  kind: TermKind,
+): Term[] =>
+  splitTerms(termList).map((text, rank) => ({ text, category, kind, rank }));
+
+/** Parses the whole vocabulary. Callers cache what they build from it. */
+export const listTerms = (): Term[] => [
+  ...CATEGORIES.flatMap(category =>
     TERM_KINDS.flatMap(kind =>
-      splitTerms(TERMS_BY_CATEGORY[category][kind]).map((text, rank) => ({
-        text,
-        category,
-        kind,
-        rank,
-      })),
+      parseTerms(TERMS_BY_CATEGORY[category][kind], category, kind),
     ),
-  );
+  ),
+  ...parseTerms(UNCATEGORIZED_GOODS, null, 'goods'),
+];

@@ -5,32 +5,40 @@ const matchAny = (...alternatives: RegExp[]): RegExp =>
 
 export const SCAM_SIGNALS = {
   link: matchAny(
-    /https?:|www\.|odkaz(?!te)|link(?:u|om|em|s)?\b|formular|klikn|click/,
+    /https?:|www\.|odkaz(?!te)|link(?:om|em|s)?\b|(?:tomto|tohto|tom) linku|formular|klikn|click/,
     /[a-z0-9-]{2,}\.(?:sk|cz|com|net|org|eu|info|online|site|shop|xyz|top|app|example)\b/,
-    /[a-z0-9-]\.[a-z]{2,}\/\w|[a-z0-9]+\.[a-z]{2,}\/\w|naskenuj|oskenuj/,
+    /[a-z0-9]+\.[a-z]{2,}\/\w|naskenuj|oskenuj/,
+  ),
+  paymentLink: matchAny(
+    /(?:odkaz|link)\w* (?:na|pre|pro|k) (?:platb|zaplat|zaplac|uhrad)|(?:platobn|platebn|payment)\w* (?:odkaz|link|bran)/,
   ),
   money: matchAny(
     /platb|platob|platit|zaplat|uhrad|peniaz|penaz|peniz|penez|sum[auy]\b|ci?astk|prostri?edk/,
-    /zaloh[auy]\b|kauci|\d+ ?(?:e\b|eur|€)|polovi[cn]|pay|paid|money|funds|deposit/,
+    /zaloh[auy]\b|kauci|pay|paid|money|funds|deposit/,
+  ),
+  amount: matchAny(/\d+ ?(?:e\b|eur|€)|polovi[cn]|half/),
+  paymentDemand: matchAny(
+    /(?:za|do)platte|uhradte|(?:treba|nutne|potrebne) (?:doplat|uhrad)|pay (?:here|now|via|through|using|the)/,
   ),
   /** The pretext of a phishing page: money that waits for the reader to act. */
   claim: matchAny(
     /potvr[dz]|prij[aei][tm]|prijm|obdrz|vyzdvihnite|vyzvednete|prevezmite|prevzatie|zisk/,
     /vyber(?:te)?\b|over(?:te|en|it)|vypln|zad[ae]j|zada[tn]|dokonc|aktiv[auo]|autoriz|uvoln|prihlas/,
+    /(?:pridu|prijdou|pripis\w*) (?:\w+ )?na (?:\w+ )?(?:ucet|kartu)|dostanete (?:\w+ )?(?:peniaze|penize|platbu)/,
     /confirm|receive|claim|verif|accept|enter|fill|complete|release|get your/,
   ),
   order: matchAny(/objednav|transakc|predaj\b|prodej\b|udaj|order|details/),
   alreadyPaid: matchAny(
-    /zaplati?l|zapla[tc]en|uhradil|uhra[dz]en|paid/,
-    /(?:platb|peniaz|peniz)\w* (?:\w+ ){0,3}(?:odoslal|odoslan|odeslan|poslal|caka|ceka)/,
+    /(?:zaplati?l|uhradil|paid)(?![^.]{0,20}\d+ ?(?:e\b|eur|€))|zapla[tc]en|uhra[dz]en/,
+    /(?:platb|peniaz|peniz|payment|money)\w* (?:\w+ ){0,3}(?:odosla|odesla|posla|caka|ceka|prebeh|probeh|rezervovan|sent|waiting)/,
   ),
   courier: matchAny(
-    /kurier|kuryr|courier|preprav[cn]|dopravc|spedic|doruc|zasielk|zasilk|balik|delivery|shipping|parcel/,
+    /kurier|kuryr|courier|preprav[cn]|dopravn\w* spol|dopravc|spedic|doruc|zasielk|zasilk|balik|delivery|shipping|parcel/,
     /dpd|dhl|gls|ups\b|fedex|tnt|packet|post(?:a|u|y|e|ou)\b/,
   ),
   courierWithCash: matchAny(
     /(?:kurier|kuryr|courier|agent|dpd|dhl|gls|ups|fedex|tnt)[^.?!]{0,60}(?:prin[ei]|don[ei]s|odovzd|pred[a]|doruc|vyplat|bring|deliver)[^.?!,]{0,25}(?:peniaz|peniz|hotovos|cash|money)/,
-    /(?:kurier|kuryr|courier)[^.?!]{0,60}(?:s peniazmi|s penezi|s hotovost|with (?:the )?(?:cash|money))/,
+    /(?:kurier|kuryr|courier|dpd|dhl|gls|ups|fedex|tnt)[^.?!]{0,60}(?:s peniazmi|s penezi|s hotovost|with (?:the )?(?:cash|money))/,
   ),
   cashEnvelope: matchAny(
     /(?:peniaze|penize|hotovost|cash|money) (?:v obalke|v obalce|in an envelope)/,
@@ -46,35 +54,49 @@ export const SCAM_SIGNALS = {
     /omylom|omylem|preplat[oek]|by mistake|accidentally|overpa/,
   ),
   cardData: matchAny(
-    /(?:cisl|udaj|detail|platnost|expirac)\w* (?:(?:z|zo|ze|o|k|ku|na|od|vas\w*|svoj\w*|tvoj\w*|sve|platobn\w*|platebn\w*|bankov\w*|kreditn\w*|debetn\w*|zadn\w*|stran\w*) ){0,4}(?:kart[aeuy]\b|kreditk)/,
+    /(?<!grafick\w{1,2} )(?:kart[auy]|card) (?:z|from) (?:oboch|obou|both)|(?:zadn\w* stran\w*|back of (?:your|the)|photo of your) (?:\w+ )?(?:karty|card)/,
+    /(?:cisl|cisi?el|udaj|detail|platnost|expirac)\w* (?:(?:z|zo|ze|o|k|ku|na|od|vas\w*|svoj\w*|tvoj\w*|sve|platobn\w*|platebn\w*|bankov\w*|kreditn\w*|debetn\w*|zadn\w*|stran\w*) ){0,4}(?:kart[aeuy]\b|kreditk)/,
     /(?:zad[ae]j|vloz|over|prepoj)\w* (?:tam |svoju |vasu |svou )?(?:platobnu |platebni |bankovu )?kartu/,
     /(?:od|vy)?fot\w* (?:\w+ ){0,2}(?:platob|plateb|bankov|kreditn|debetn)\w* kart/,
     /cv[vc]2?\b|zostat\w* na (?:vas\w* )?(?:karte|ucte)|card (?:number|detail|info|data)/,
   ),
   secretCode: matchAny(
+    /(?:prisiel|prisel|pride|prijde|dostanete|dostali ste) (?:\w+ ){0,3}kod/,
     /(?:overovac|autorizacn|potvr[dz]ovac|verifikacn|sms|(?:6|sest)[ -]?mi?e?stn)\w*[ -]kod/,
     /(?:kod|code)\w*,? (?:\w+ ){0,5}(?:sms|z banky|zo spravy|prisiel|prisel|pride|prijde|dostan|dostal|received|got)/,
+    /(?:sms|sprav|zprav)\w*[,.]? (?:\w+,? ){0,4}(?:posl|prepos|napis|nadikt|povedz|daj)\w* (?:\w+ ){0,3}kod/,
     /(?:verification|confirmation|sms|digit|one-time) code/,
   ),
   credentials: matchAny(/hesl[oa]|prihlasovac|pin\b|password|login/),
-  bank: matchAny(/bank|internetbank|kart[aeuy]\b|paypal|card/),
+  bank: matchAny(
+    /bank|internetbank|(?<!(?:sim|sd|pamatov\w{1,2}|grafick\w{1,2}) )(?:kart[aeuy]\b|card)|paypal/,
+  ),
   identityCopy: matchAny(
     /(?:(?:od|vy)?fot|kopi|sken|scan|photo|copy|picture)\w* (?:\w+ ){0,3}(?:obciansk|obcian|obcan|op\b|id\b|passport)/,
   ),
-  messenger: matchAny(/what?s ?app?|w?v?[ao][tc]sapp?|telegram|viber|wa\.me/),
+  messenger: matchAny(/what?s ?app?|[vw][ao](?:ts|c)ap|telegram|viber|wa\.me/),
+  /** What people share a link to in an honest chat. */
+  harmlessContent: matchAny(
+    /map[auye]?\b|poloh|vide[oa]|fot[oke]|photo|navod|manual|recenzi|paramet|sledov|track/,
+  ),
+  remoteAccess: matchAny(/any ?desk|team ?viewer|vzdialen\w* pristup/),
+  bankApproval: matchAny(
+    /(?:potvrd|schval|autorizuj|odsuhlas|approve|confirm)(?:te)? (?:\w+ ){0,5}(?:bankov\w* aplikac|aplikaci\w* (?:\w+ )?banky|\w*banking|bank app)/,
+  ),
   email: matchAny(/e-?mail|mail/),
   inAdvance: matchAny(
     /vopred|dopredu|predem|in advance|up ?front|pred (?:obhliadk|prohlidk)|before (?:the )?viewing/,
-    /(?:najprv|najskor|nejdriv|nejprve)\w* (?:\w+ ){0,2}(?:posl|zaplat|uhrad|platb|peniaz)|(?:pay|send|transfer)\w* (?:\w+ ){0,3}first/,
+    /(?:najprv|najskor|nejdriv|nejprve)\w* (?:\w+ ){0,3}(?:zaplat|uhrad|platb|peniaz|peniz|polovi|\d+ ?(?:e\b|eur|€))/,
+    /az po (?:zaplaten|zaplacen|uhrad|platbe|prijati)|(?:pay|send|transfer)\w* (?:\w+ ){0,3}first/,
   ),
   deposit: matchAny(
-    /zaloh[auy]\b|kauci|depozit|rezervacn\w* poplat|deposit|reservation fee/,
+    /zaloh[auy]\b|zavdav|preddav|kauci|depozit|rezervacn\w* poplat|(?:ako|jako|na|za) rezervac|deposit|reservation fee/,
   ),
   transfer: matchAny(
     /posl[iea]|zasl[iea]|uhrad|preved|prevod(?:om|em)?\b|zaplatte|na (?:\w+ )?ucet|iban|revolut|send|transfer|wire/,
   ),
   absence: matchAny(
-    /zahranic|v cudzine|v cizine|mimo (?:slovensk|republik)|na misii|abroad|overseas|out of the country/,
+    /zahranic|(?:som|zijem|pracujem|byvam|jsem) (?:\w+ )?vo? (?:anglick|anglii|nemeck|rakusk|taliansk|spanielsk|irsk|norsk|svedsk|holandsk|francuzsk|svajciarsk|londyn|usa)|v cudzine|v cizine|mimo (?:slovensk|republik)|na misii|abroad|overseas|out of the country/,
   ),
   /** A way to pay only once the goods are in sight. */
   safePayment: matchAny(
@@ -93,7 +115,7 @@ export const SCAM_SIGNALS = {
     /(?:ucet|konto|inzerat|profil|account|listing)\w* (?:\w+ ){0,4}(?:zablok|pozastav|deaktiv|obmedz|zrusen|vymazan|suspend|blocked|locked)/,
   ),
   heldPayment: matchAny(
-    /(?:platb|peniaz|peniz|suma|prostri?edk|payment|money|funds)\w* (?:\w+ ){0,4}(?:zadrz|pozastav|z?a?blokovan|uvoln|on hold|released)/,
+    /(?:platb|peniaz|peniz|suma|prostri?edk|payment|money|funds)\w* (?:\w+ ){0,4}(?:zadrz|pozastav|(?:za)?blokovan|uvoln|on hold|released)/,
   ),
 };
 

@@ -32,12 +32,17 @@ const BARE_FORMS = new Map([
 /** A stem's own "-am" or "-em", which its bare form loses as an ending. */
 const ENDING_LOOKALIKE = /^(?:(.{3,})[aoiy]|(.{4,})[eu])m$/;
 /** The vowel that only some forms have: "bicykel", "okien", "pozemok". */
-const FLEETING_VOWEL = /([aeiouyrl][^aeiouy]+)(?:i?e(?=[bcklnrv]$)|o(?=[kl]$))/;
+const FLEETING_VOWEL =
+  /([aeiouyrl][^aeiouy]+)(?:i?e(?=[bcklnrtv]$)|o(?=[kl]$))/;
 /** The lengthened last syllable of a genitive plural: "kolies". */
 const LENGTHENED_VOWEL = /([aeiouy][^aeiouy]+)i(?=e[^aeiouy]+$)/;
 /** The affixes of "lacnejší" and "najstarší"; also the English plural "-s". */
 const COMPARATIVE =
   /^(?:naj(?=.{4}))?(?:(.{3,})ejs|(.{3,}[^aeiouy])s|(.{3}s))$/;
+/** The extension in the oblique forms of "kurča" and "zviera": "kurčatá". */
+const NEUTER_EXTENSION = /(..c|ier)at$/;
+/** The plural of "-ník" is "-níci". */
+const SOFTENED_CONSONANT = /nic$/;
 
 const removeEnding = (word: string): string => {
   const rule = RULES_BY_LAST_LETTER.get(word.charAt(word.length - 1))?.find(
@@ -59,5 +64,7 @@ export const stem = (word: string): string =>
   BARE_FORMS.get(TWO_CONSONANT_FORM.exec(word)?.[1] ?? '') ??
   removeEnding(word)
     .replace(COMPARATIVE, '$1$2$3')
+    .replace(NEUTER_EXTENSION, '$1')
+    .replace(SOFTENED_CONSONANT, 'nik')
     .replace(FLEETING_VOWEL, '$1')
     .replace(LENGTHENED_VOWEL, '$1');

@@ -17,10 +17,13 @@ export const ANIMALS_TERMS: CategoryTerms = {
     čivava, yorkshire, jazvečík, buldog, buldoček, pudel, maltezák, bišón,
     špic, pomeranian, husky, bígl, border kólia, teriér, mops, rotvajler,
     doberman, kokeršpaniel, bradáč, stavač, shih-tzu, jack russell, cane corso,
-    ragdoll, mainská mývalia, sphynx`,
+    ragdoll, mainská mývalia, sphynx, baranček, vtáky, pštros, perličky, kačky,
+    somárik, alpaka, pavúk, sklípkan, slimáky, axolotl, cichlidy, malinois,
+    dalmatín, bulteriér, stafordšír, samojed, akita, shiba, kavalier, čuvač,
+    salašnícky pes, sedlo na koňa`,
   brands: `
     Royal Canin, Purina, Whiskas, Acana, Trixie, Ferplast, Eheim, Juwel`,
   qualifiers: `
-    mačací, akváriový, akvarijný, vtáčí, vtáky, hlodavce, plazy, hydina,
-    zvieratá, konský, chovný`,
+    mačací, akváriový, akvarijný, vtáčí, hlodavce, plazy, hydina, zvieratá,
+    konský, chovný`,
 };

@@ -22,7 +22,10 @@ export const ELECTRONICS_TERMS: CategoryTerms = {
     epilátor, zubná kefka, šijací stroj, kalkulačka, vysielačka, meteostanica,
     termostat, mixážny pult, syntetizátor, fitness náramok, VR okuliare,
     herný volant, PC skrinka, ochranné sklo, solárny panel, záložný zdroj,
-    tlakomer, keyboard`,
+    tlakomer, keyboard, varič, pamäť, chladič procesora, PC zostava,
+    slúchadlový zosilňovač, reprosústava, switch, tyčový mixér, šľahač,
+    mlynček na kávu, parná stanica, flash disk, sieťová karta, zvuková karta,
+    diktafón, e-čítačka`,
   brands: `
     Samsung, Apple, Xiaomi, Lenovo, Huawei, Sony, LG, Asus, Acer, Dell, HP,
     Nintendo, Galaxy, Redmi, Honor, Motorola, Nokia, OnePlus, Realme, Pixel,
@@ -32,7 +35,10 @@ export const ELECTRONICS_TERMS: CategoryTerms = {
     GeForce, RTX, GTX, Radeon, Logitech, Razer, Kingston, Synology, TP-Link,
     Epson, Whirlpool, Electrolux, Gorenje, Beko, Miele, AEG, Indesit, Dyson,
     Roomba, Rowenta, Tefal, Sencor, DeLonghi, Nespresso, Thermomix, Hisense,
-    TCL, Steam Deck, Oculus, Meta Quest, DDR, HDMI, USB, Bluetooth, WiFi`,
+    TCL, Steam Deck, Oculus, Meta Quest, DDR, HDMI, USB, Bluetooth, WiFi,
+    Fritz, Tapo, Ubiquiti, MikroTik, Gigabyte, Corsair, Seagate, SanDisk,
+    Tamron, Instax, Polaroid, Krups, Saeco, Zanussi, Liebherr, Vorwerk,
+    KitchenAid, Poco, Oppo, Toshiba`,
   qualifiers: `
     elektronický`,
 };

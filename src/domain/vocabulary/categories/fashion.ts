@@ -12,14 +12,17 @@ export const FASHION_TERMS: CategoryTerms = {
     workery, taška, batoh, kufor, ľadvinka, listová kabelka, peňaženka, opasok,
     kravata, motýlik, čiapka, šiltovka, klobúk, šál, šatka, rukavice, okuliare,
     slnečné okuliare, prsteň, náušnice, náramok, náhrdelník, retiazka,
-    prívesok, brošňa, obrúčky, šperky, bižutéria, parfum, boots`,
+    prívesok, brošňa, obrúčky, šperky, bižutéria, parfum, boots, šľapy,
+    dreváky, lacláče, polokošeľa, bolerko, korzet, plášť, manžetové gombíky`,
   brands: `
     Nike, Adidas, Zara, New Balance, Puma, Reebok, Converse, Vans, Jordan,
-    Air Max, Guess, Michael Kors, Tommy Hilfiger, Calvin Klein, Levi's,
+    Air Max, Guess, Michael Kors, Tommy Hilfiger, Calvin Klein, Levi's, Levis,
     Hugo Boss, Ralph Lauren, Lacoste, Gucci, Prada, Armani, Versace,
     Louis Vuitton, Desigual, Mango, Orsay, Mohito, Bershka, Timberland,
     Martens, Crocs, Birkenstock, UGG, Skechers, Tamaris, Lasocki, North Face,
-    Pandora, Swarovski, Casio, Seiko, Tissot, Festina, Rolex`,
+    Pandora, Swarovski, Casio, Seiko, Tissot, Festina, Rolex, Ray-Ban,
+    Wrangler, Pepe Jeans, Gant, Superdry, Under Armour, Asics, Geox, Ecco,
+    Baťa, Liu Jo, Karl Lagerfeld, Moncler, Chanel, Dior, Fossil`,
   qualifiers: `
     dámsky, pánsky`,
 };

@@ -14,7 +14,9 @@ export const FURNITURE_TERMS: CategoryTerms = {
     garniža, roleta, žalúzie, obraz, váza, svietnik, kvetináč, nástenné hodiny,
     vankúš, paplón, deka, prehoz, obliečky, obrus, pracovná doska, drez,
     umývadlo, TV stolík, TV skrinka, TV stena, TV komoda, PC stôl, PC stolík,
-    kôš na bielizeň, sušiak, futón, topper`,
+    kôš na bielizeň, sušiak, futón, topper, kancelársky kontajner, kartotéka,
+    barový pult, dvojkreslo, trojsedačka, dvojsedačka, jednolôžko, dvojlôžko,
+    posteľná bielizeň, toaletný stolík`,
   brands: `
     IKEA, Jysk, Kondela, Sconto, Möbelix, Asko, Decodom, Kallax, Malm, Hemnes,
     Pax, Brimnes, Ektorp, Poäng, Thonet`,

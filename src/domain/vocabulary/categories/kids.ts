@@ -14,7 +14,9 @@ export const KIDS_TERMS: CategoryTerms = {
     kolotoč, hojdací koník, autíčko, autodráha, vláčik, vláčikodráha, kuchynka,
     domček pre bábiky, kocky, spoločenská hra, RC auto,
     auto na diaľkové ovládanie, školská taška, školský batoh, aktovka,
-    peračník, leporelo, rozprávky`,
+    peračník, leporelo, rozprávky, detská izba, detské knihy, detský domček,
+    golfky, kojenecká fľaša, chodúľka, pršiplášť na kočík, nánožník,
+    kresliaca tabuľa`,
   brands: `
     Cybex, Britax, Römer, Maxi-Cosi, Joie, Chicco, Bugaboo, Stokke,
     Kinderkraft, Peg Perego, Inglesina, Hauck, Nuna, BeSafe, Lionelo, Manduca,
@@ -23,5 +25,5 @@ export const KIDS_TERMS: CategoryTerms = {
   qualifiers: `
     detský, dievčenský, chlapčenský, dojčenský, kojenecký, novorodenecký,
     bábätko, dieťa, baby, dievčatko, dievča, chlapec, chlapček, novorodenec,
-    batoľa, dojčenie`,
+    batoľa, dojčenie, plyšový`,
 };

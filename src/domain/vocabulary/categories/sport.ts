@@ -13,13 +13,16 @@ export const SPORT_TERMS: CategoryTerms = {
     boxovacie vrece, podložka na jogu, stolný tenis, stolný futbal, biliard,
     šípky, terč, športový luk, kladkový luk, kuša, vzduchovka, sedák, cepín,
     snežnice, čelovka, hojdacia sieť, viazanie, sánky, prehadzovačka, vidlica,
-    pedále, cyklotaška, cyklodres, BMX, gravel`,
+    pedále, cyklotaška, cyklodres, BMX, gravel, olympijská os, kolieskové lyže,
+    lyžiarske palice, trekingové palice, lavínový vyhľadávač, športtester,
+    boilies, nástrahy`,
   brands: `
     Kellys, CTM, Author, Merida, Specialized, Trek, Giant, Scott, Cube, Canyon,
     Cannondale, Ghost, Dema, Kross, Haibike, Lapierre, Shimano, SRAM, Atomic,
     Rossignol, Fischer, Elan, Völkl, Salomon, Nordica, Blizzard, Dynafit,
     Burton, Bauer, CCM, Wilson, Babolat, Yonex, inSPORTline, Kettler, Quechua,
-    Petzl, Rollerblade, Tempish`,
+    Petzl, Rollerblade, Tempish, Deuter, Osprey, Mammut, Leki, Daiwa, Delphin,
+    Orbea, Bianchi, Rock Machine`,
   qualifiers: `
     lyžiarsky, cyklistický, cyklo, hokejový, futbalový, tenisový, golfový,
     rybársky, skialpový, skialpinistický, snowboardový, posilňovací, boxerský,
