@@ -35,7 +35,7 @@ const DEFAULT_ORDERS: QueryOrder[] = [
 ];
 
 /** Ordering by every range field lets one index serve any subset of ranges. */
-const buildOrderBy = (indexName: IndexName): QueryOrder[] => {
+export const buildOrderBy = (indexName: IndexName): QueryOrder[] => {
   const leadingOrders: QueryOrder[] = LEADING_ORDERS[indexName];
   return [
     ...leadingOrders,

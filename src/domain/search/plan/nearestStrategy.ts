@@ -1,70 +1,27 @@
 import type { Position } from '../../models/place';
-import { getDistanceKm } from '../../places/distance';
+import { getDistanceKm, roundPosition } from '../../places/distance';
 import type { IndexValue } from '../../repository/ListingIndex';
+import { getAxisDistanceKm } from './geometry';
 import {
-  type Axis,
-  EPSILON_DEGREES,
-  getAxisDistanceKm,
-  getCoordinates,
-  getMaxOffsets,
-} from './geometry';
-import { type FieldRange, getRadiusRanges, type RangeField } from './ranges';
+  getEntryPosition,
+  getQuadrant,
+  getQuadrantRanges,
+  QUADRANT_NAMES,
+} from './quadrants';
+import { getRadiusRanges } from './ranges';
 import type { Batch, Scan, ScanStrategy } from './scanStrategy';
-
-type Sign = 1 | -1;
-
-/** The diagonals through the origin cut the map into four quadrants. */
-interface Quadrant {
-  axis: Axis;
-  axisSign: Sign;
-  uSign: Sign;
-  vSign: Sign;
-}
-
-const QUADRANT_NAMES = ['north', 'south', 'east', 'west'] as const;
-type QuadrantName = (typeof QUADRANT_NAMES)[number];
-
-const QUADRANTS: Record<QuadrantName, Quadrant> = {
-  north: { axis: 'lat', axisSign: 1, uSign: 1, vSign: 1 },
-  south: { axis: 'lat', axisSign: -1, uSign: -1, vSign: -1 },
-  east: { axis: 'lng', axisSign: 1, uSign: 1, vSign: -1 },
-  west: { axis: 'lng', axisSign: -1, uSign: -1, vSign: 1 },
-};
 
 /** Absorbs the rounding difference between two distance formulas. */
 const EPSILON_KM = 1e-6;
 
-/** Four first batches together slightly exceed a page, which yields a cutoff. */
-const FIRST_BATCH_SHARE = 0.3;
+/** The four first batches together slightly exceed a page, which yields a cutoff. */
+const FIRST_BATCH_PAGE_FRACTION = 0.3;
 
-const getQuadrant = (scan: Scan): Quadrant =>
-  QUADRANTS[scan.indexName as QuadrantName];
+/** A quadrant is not in distance order, so some of a batch lands beyond the page. */
+const QUADRANT_SURPLUS_COUNT = 2;
 
-/** Returns the values above (`sign` 1) or below (`sign` -1) `boundary`. */
-const getOneSidedRange = (
-  field: RangeField,
-  boundary: number,
-  sign: number,
-): FieldRange =>
-  sign > 0
-    ? { field, start: boundary, end: Infinity }
-    : { field, start: -Infinity, end: boundary };
-
-const getQuadrantRanges = (
-  origin: Position,
-  { axis, axisSign, uSign, vSign }: Quadrant,
-  maxDistanceKm: number,
-): FieldRange[] => {
-  const { u, v } = getCoordinates(origin);
-  const maxOffset = getMaxOffsets(origin, maxDistanceKm)[axis];
-  return [
-    getOneSidedRange('u', u, uSign),
-    getOneSidedRange('v', v, vSign),
-    // Implied by u and v, but only the leading field tells the server where to start.
-    getOneSidedRange(axis, origin[axis] - axisSign * EPSILON_DEGREES, axisSign),
-    getOneSidedRange(axis, origin[axis] + axisSign * maxOffset, -axisSign),
-  ];
-};
+/** A point with this many candidates probably has enough to fill the page. */
+const DENSE_POINT_CANDIDATE_COUNT = 4;
 
 /**
  * Thousands of listings can share a town's centre. The quadrant scan skips the
@@ -72,19 +29,18 @@ const getQuadrantRanges = (
  */
 const splitQuadrantScan = (
   origin: Position,
-  scan: Scan,
+  { indexName }: Scan,
   lastValues: IndexValue[],
 ): Scan[] => {
-  const { axis } = getQuadrant(scan);
-  const [first, second] = lastValues as [number, number];
-  const point =
-    axis === 'lat' ? { lat: first, lng: second } : { lat: second, lng: first };
+  const quadrant = getQuadrant(indexName);
+  const point = getEntryPosition(quadrant, lastValues);
+  const { axis } = quadrant;
   return [
-    { indexName: scan.indexName, startAfter: lastValues, point },
+    { indexName, startAfter: lastValues, point },
     {
-      indexName: scan.indexName,
-      startAfter: [first, second],
-      minDistanceKm: getAxisDistanceKm(origin, axis, first) - EPSILON_KM,
+      indexName,
+      startAfter: lastValues.slice(0, 2),
+      minDistanceKm: getAxisDistanceKm(origin, axis, point[axis]) - EPSILON_KM,
     },
   ];
 };
@@ -92,52 +48,102 @@ const splitQuadrantScan = (
 const planQuadrantBatch = (
   origin: Position,
   scan: Scan,
-  cutoff: Position | undefined,
-): Batch => {
-  // Nothing beyond the cutoff can be on this page.
-  const maxDistanceKm = cutoff
-    ? getDistanceKm(origin, cutoff) + EPSILON_KM
-    : Infinity;
-  return {
-    ranges: getQuadrantRanges(origin, getQuadrant(scan), maxDistanceKm),
-    share: scan.startAfter ? 1 : FIRST_BATCH_SHARE,
-    continueAfterFullBatch: lastValues =>
-      splitQuadrantScan(origin, scan, lastValues),
-    continueAfterShortBatch: startAfter =>
-      cutoff ? [{ ...scan, startAfter, minDistanceKm: maxDistanceKm }] : [],
-  };
-};
+  missingCount: number,
+  cutoffKm: number,
+): Batch => ({
+  scan,
+  ranges: getQuadrantRanges(origin, getQuadrant(scan.indexName), cutoffKm),
+  matchCount: scan.startAfter
+    ? missingCount + QUADRANT_SURPLUS_COUNT
+    : missingCount * FIRST_BATCH_PAGE_FRACTION,
+  continueAfterFullBatch: lastValues =>
+    splitQuadrantScan(origin, scan, lastValues),
+  continueAfterShortBatch: startAfter =>
+    Number.isFinite(cutoffKm)
+      ? [{ ...scan, startAfter, minDistanceKm: cutoffKm }]
+      : [],
+});
 
-const planPointBatch = (scan: Scan, point: Position): Batch => ({
+const planPointBatch = (
+  scan: Scan,
+  point: Position,
+  missingCount: number,
+): Batch => ({
+  scan,
   ranges: getRadiusRanges(point, 0),
-  share: 1,
+  matchCount: missingCount,
   continueAfterFullBatch: startAfter => [{ ...scan, startAfter }],
   continueAfterShortBatch: () => [],
 });
 
-/** Scans outward in each quadrant. Listings at one point come newest first. */
-export const createNearestStrategy = (origin: Position): ScanStrategy => {
+/**
+ * Scans the searcher's own point and the four quadrants around it. Listings at
+ * one point come newest first. With `isCommonKey`, the own point is expected to
+ * fill the page, so the first round looks no further.
+ */
+export const createNearestStrategy = (
+  origin: Position,
+  isCommonKey: boolean,
+): ScanStrategy => {
   const comparePositions = (left: Position, right: Position): number =>
     getDistanceKm(origin, left) - getDistanceKm(origin, right) ||
     left.lat - right.lat ||
     left.lng - right.lng;
 
-  return {
-    initialScans: QUADRANT_NAMES.map(indexName => ({
-      indexName,
-      startAfter: null,
-    })),
-    // The read order breaks ties: it is the index order within a point.
-    sortCandidates: candidates => [...candidates].sort(comparePositions),
-    countPreceding: ({ point, minDistanceKm = 0 }, candidates) =>
-      candidates.filter(candidate =>
-        point
-          ? comparePositions(candidate, point) <= 0
-          : getDistanceKm(origin, candidate) < minDistanceKm,
-      ).length,
-    planBatch: (scan, cutoff) =>
+  const getMinDistanceKm = ({ point, minDistanceKm = 0 }: Scan): number =>
+    point ? getDistanceKm(origin, point) : minDistanceKm;
+
+  const countPreceding = (scan: Scan, candidates: Position[]): number =>
+    candidates.filter(candidate =>
       scan.point
-        ? planPointBatch(scan, scan.point)
-        : planQuadrantBatch(origin, scan, cutoff),
+        ? comparePositions(candidate, scan.point) <= 0
+        : getDistanceKm(origin, candidate) < getMinDistanceKm(scan),
+    ).length;
+
+  const isDensePointScan = (
+    { point, startAfter }: Scan,
+    candidates: Position[],
+  ): boolean =>
+    point !== undefined &&
+    (startAfter
+      ? candidates.filter(other => comparePositions(other, point) === 0)
+          .length >= DENSE_POINT_CANDIDATE_COUNT
+      : isCommonKey);
+
+  /** Estimates where the page ends. Too low a value only costs another round. */
+  const estimateCutoffKm = (
+    scans: Scan[],
+    candidates: Position[],
+    pageSize: number,
+  ): number => {
+    const lastCandidate = candidates[pageSize - 1];
+    const denseScans = scans.filter(scan => isDensePointScan(scan, candidates));
+    return (
+      Math.min(
+        lastCandidate ? getDistanceKm(origin, lastCandidate) : Infinity,
+        ...denseScans.map(getMinDistanceKm),
+      ) + EPSILON_KM
+    );
+  };
+
+  return {
+    initialScans: [
+      { indexName: 'north', startAfter: null, point: roundPosition(origin) },
+      ...QUADRANT_NAMES.map(indexName => ({ indexName, startAfter: null })),
+    ],
+    // The sort is stable, and a point's listings are read in index order.
+    sortCandidates: candidates => [...candidates].sort(comparePositions),
+    countPreceding,
+    planBatches: (scans, candidates, pageSize) => {
+      const cutoffKm = estimateCutoffKm(scans, candidates, pageSize);
+      return scans
+        .filter(scan => getMinDistanceKm(scan) < cutoffKm)
+        .map(scan => {
+          const missingCount = pageSize - countPreceding(scan, candidates);
+          return scan.point
+            ? planPointBatch(scan, scan.point, missingCount)
+            : planQuadrantBatch(origin, scan, missingCount, cutoffKm);
+        });
+    },
   };
 };

@@ -5,6 +5,7 @@ import { buildIndexQuery } from './indexQuery';
 import type { FieldRange } from './ranges';
 import type { Batch, Scan, ScanStrategy } from './scanStrategy';
 import type { TierState } from './searchPage';
+import { selectRarestKey } from './selectRarestKey';
 
 export interface MatchRequest {
   index: ListingIndex;
@@ -26,37 +27,40 @@ export interface MatchResult {
 }
 
 interface PlannedBatch extends Batch {
-  scan: Scan;
   limit: number;
 }
 
 interface BatchResult {
+  scan: Scan;
   readCount: number;
   matches: Listing[];
   nextScans: Scan[];
 }
 
-/** Plans a batch for each scan whose unread entries could be on the page. */
-const planBatches = (
+/** Above this, counting the alternative keys is cheaper than reading on. */
+const MAX_UNCOUNTED_READS_PER_MATCH = 4;
+
+/** Plans the next round, over the scans whose unread entries could be on the page. */
+const planRound = (
   { strategy, pageSize }: MatchRequest,
   { scans, candidates }: TierState,
   readsPerMatch: number,
   remainingBudget: number,
 ): PlannedBatch[] => {
-  const countMissing = (scan: Scan): number =>
-    pageSize - strategy.countPreceding(scan, candidates);
-  const requiredScans = scans
-    .filter(scan => countMissing(scan) > 0)
+  const requiredScans = scans.filter(
+    scan => strategy.countPreceding(scan, candidates) < pageSize,
+  );
+  const batches = strategy
+    .planBatches(requiredScans, candidates, pageSize)
     .slice(0, remainingBudget);
-  return requiredScans.map(scan => {
-    const batch = strategy.planBatch(scan, candidates[pageSize - 1]);
-    const limit = Math.min(
-      Math.ceil(countMissing(scan) * batch.share * readsPerMatch),
-      Math.floor(remainingBudget / requiredScans.length),
+  return batches.map(batch => ({
+    ...batch,
+    limit: Math.min(
+      Math.ceil(batch.matchCount * readsPerMatch),
+      Math.floor(remainingBudget / batches.length),
       LIMITS.maxListingQueryLimit,
-    );
-    return { ...batch, scan, limit };
-  });
+    ),
+  }));
 };
 
 const readBatch = async (
@@ -76,6 +80,7 @@ const readBatch = async (
   );
   const lastValues = entries.at(-1)?.orderValues ?? startAfter;
   return {
+    scan: batch.scan,
     readCount: entries.length,
     matches: entries.flatMap(({ listing }) =>
       listing && isMatch(listing) ? [listing] : [],
@@ -87,56 +92,85 @@ const readBatch = async (
   };
 };
 
+const mergeResults = (
+  strategy: ScanStrategy,
+  state: TierState,
+  results: BatchResult[],
+): TierState => {
+  // An edit between two reads can return one listing twice.
+  const candidatesById = new Map(
+    [...state.candidates, ...results.flatMap(result => result.matches)].map(
+      listing => [listing.id, listing],
+    ),
+  );
+  return {
+    ...state,
+    scans: state.scans.flatMap(
+      scan => results.find(result => result.scan === scan)?.nextScans ?? scan,
+    ),
+    candidates: strategy.sortCandidates([...candidatesById.values()]),
+  };
+};
+
+/** Counts rejected documents double: a spare read is cheaper than a round trip. */
 const estimateReadsPerMatch = (readCount: number, matchCount: number): number =>
   1 + (2 * (readCount - matchCount)) / (matchCount + 1);
+
+/** The scans keep their positions, since an index orders every key's entries alike. */
+export const switchToRarestKey = async (
+  { index, ranges }: MatchRequest,
+  state: TierState,
+): Promise<TierState> => {
+  if (state.alternativeKeys.length === 0) {
+    return state;
+  }
+  const keys = [state.key, ...state.alternativeKeys];
+  const key = await selectRarestKey(index, keys, ranges);
+  return key ? { ...state, key, alternativeKeys: [] } : { ...state, scans: [] };
+};
+
+const splitFinalMatches = (
+  { strategy, pageSize }: MatchRequest,
+  state: TierState,
+): MatchResult => {
+  const finalCount = Math.min(
+    pageSize,
+    ...state.scans.map(scan => strategy.countPreceding(scan, state.candidates)),
+  );
+  const candidates = state.candidates.slice(finalCount);
+  const isExhausted = state.scans.length === 0 && candidates.length === 0;
+  return {
+    matches: state.candidates.slice(0, finalCount),
+    nextState: isExhausted ? null : { ...state, candidates },
+  };
+};
 
 /** Reads, in rounds of parallel queries, until a page is final or the budget is spent. */
 export const readMatches = async (
   request: MatchRequest,
   initialState: TierState,
 ): Promise<MatchResult> => {
-  const { strategy, pageSize, readBudget, initialReadsPerMatch } = request;
-  const { key } = initialState;
-  let { scans, candidates } = initialState;
+  const { strategy, readBudget, initialReadsPerMatch } = request;
+  let state = initialState;
   let readCount = 0;
-  let batches = planBatches(
-    request,
-    initialState,
-    initialReadsPerMatch,
-    readBudget,
-  );
+  let readsPerMatch = initialReadsPerMatch;
+  const planNextRound = (): PlannedBatch[] =>
+    planRound(request, state, readsPerMatch, readBudget - readCount);
 
-  while (batches.length > 0) {
+  while (planNextRound().length > 0) {
+    if (readsPerMatch > MAX_UNCOUNTED_READS_PER_MATCH) {
+      state = await switchToRarestKey(request, state);
+    }
+    const { key } = state;
     const results = await Promise.all(
-      batches.map(batch => readBatch(request, key, batch)),
+      planNextRound().map(batch => readBatch(request, key, batch)),
     );
-    const advancedScans = batches.map(batch => batch.scan);
-    scans = [
-      ...scans.filter(scan => !advancedScans.includes(scan)),
-      ...results.flatMap(result => result.nextScans),
-    ];
-    candidates = strategy.sortCandidates([
-      ...candidates,
-      ...results.flatMap(result => result.matches),
-    ]);
+    state = mergeResults(strategy, state, results);
     readCount += results.reduce((sum, result) => sum + result.readCount, 0);
-    const matchCount = candidates.length - initialState.candidates.length;
-    batches = planBatches(
-      request,
-      { key, scans, candidates },
-      estimateReadsPerMatch(readCount, matchCount),
-      readBudget - readCount,
+    readsPerMatch = estimateReadsPerMatch(
+      readCount,
+      state.candidates.length - initialState.candidates.length,
     );
   }
-
-  const finalCount = Math.min(
-    pageSize,
-    ...scans.map(scan => strategy.countPreceding(scan, candidates)),
-  );
-  const remaining = candidates.slice(finalCount);
-  const isExhausted = scans.length === 0 && remaining.length === 0;
-  return {
-    matches: candidates.slice(0, finalCount),
-    nextState: isExhausted ? null : { key, scans, candidates: remaining },
-  };
+  return splitFinalMatches(request, state);
 };

@@ -16,10 +16,11 @@ export interface Scan {
 
 /** The next query of a scan. */
 export interface Batch {
+  scan: Scan;
   /** Added to the ranges of the criteria. */
   ranges: FieldRange[];
-  /** The fraction of the page's missing matches to request from this scan. */
-  share: number;
+  /** How many matches the query should yield. */
+  matchCount: number;
   /** Returns the scans that cover the rest, after a batch that reached its limit. */
   continueAfterFullBatch(lastValues: IndexValue[]): Scan[];
   /** Returns the scans that cover the rest, after a batch that exhausted `ranges`. */
@@ -32,8 +33,8 @@ export interface ScanStrategy {
   sortCandidates(candidates: Listing[]): Listing[];
   /** Counts the sorted `candidates` that precede every unread entry of `scan`. */
   countPreceding(scan: Scan, candidates: Listing[]): number;
-  /** `cutoff` is the candidate that would end the page, if there are enough. */
-  planBatch(scan: Scan, cutoff: Listing | undefined): Batch;
+  /** Plans the next round, for at least one of the `scans` that the page needs. */
+  planBatches(scans: Scan[], candidates: Listing[], pageSize: number): Batch[];
 }
 
 /** For the sort orders that equal the order of one index. */
@@ -43,10 +44,12 @@ export const createSequentialStrategy = (
   initialScans: [{ indexName, startAfter: null }],
   sortCandidates: candidates => candidates,
   countPreceding: (_scan, candidates) => candidates.length,
-  planBatch: () => ({
-    ranges: [],
-    share: 1,
-    continueAfterFullBatch: startAfter => [{ indexName, startAfter }],
-    continueAfterShortBatch: () => [],
-  }),
+  planBatches: (scans, candidates, pageSize) =>
+    scans.map(scan => ({
+      scan,
+      ranges: [],
+      matchCount: pageSize - candidates.length,
+      continueAfterFullBatch: startAfter => [{ indexName, startAfter }],
+      continueAfterShortBatch: () => [],
+    })),
 });

@@ -14,6 +14,7 @@ import {
   getFullTextKey,
   getTitleKey,
   GIVEAWAY_KEY,
+  listPairKeys,
 } from './searchKeys';
 
 /**
@@ -45,11 +46,10 @@ export const extractFullTextStems = (listing: ListingContent): string[] => [
   ),
 ];
 
-const buildTitleKeys = (stems: string[]): string[] =>
-  stems.flatMap((stem, index) => [
-    getTitleKey([stem]),
-    ...stems.slice(index + 1).map(other => getTitleKey([stem, other])),
-  ]);
+const buildTitleKeys = (stems: string[]): string[] => [
+  ...stems.map(stem => getTitleKey([stem])),
+  ...listPairKeys(stems),
+];
 
 export const buildSearchFields = (listing: ListingContent): SearchFields => ({
   keys: [

@@ -5,6 +5,9 @@ import { extractStems } from '../matching/extractStems';
 /** Pair keys grow quadratically: 12 stems give 66 pairs. */
 const MAX_TITLE_STEM_COUNT = 12;
 
+/** Bounds the count queries of one search: 5 stems give 10 pairs. */
+const MAX_QUERY_KEY_STEM_COUNT = 5;
+
 export const ALL_LISTINGS_KEY = '#all';
 export const GIVEAWAY_KEY = '#free';
 
@@ -20,20 +23,34 @@ export const getTitleKey = (stems: string[]): string =>
 export const extractTitleStems = (title: string): string[] =>
   extractStems(title).slice(0, MAX_TITLE_STEM_COUNT);
 
-/** Without word statistics, length is the best estimate of a stem's rarity. */
-export const sortLongestFirst = (stems: string[]): string[] =>
-  [...stems].sort((left, right) => right.length - left.length);
+export const listPairKeys = (stems: string[]): string[] =>
+  stems.flatMap((stem, index) =>
+    stems.slice(index + 1).map(other => getTitleKey([stem, other])),
+  );
 
-/** Returns the most selective key that every title match has. */
-export const selectTitleTierKey = (
+/** Without word statistics, length is the best estimate of a stem's rarity. */
+export const selectLongestStems = (stems: string[]): string[] =>
+  [...stems]
+    .sort((left, right) => right.length - left.length)
+    .slice(0, MAX_QUERY_KEY_STEM_COUNT);
+
+/** Lists keys that every title match has, the probably rarest first. */
+export const listTitleTierKeys = (
   stems: string[],
   { freeOnly, category }: SearchCriteria,
-): string => {
-  if (stems.length > 0) {
-    return getTitleKey(sortLongestFirst(stems).slice(0, 2));
+): string[] => {
+  if (stems.length > 1) {
+    return listPairKeys(selectLongestStems(stems));
+  }
+  if (stems.length === 1) {
+    return [getTitleKey(stems)];
   }
   if (freeOnly) {
-    return GIVEAWAY_KEY;
+    return [GIVEAWAY_KEY];
   }
-  return category ? getCategoryKey(category) : ALL_LISTINGS_KEY;
+  return [category ? getCategoryKey(category) : ALL_LISTINGS_KEY];
 };
+
+/** Lists keys that every description match has, the probably rarest first. */
+export const listDescriptionTierKeys = (stems: string[]): string[] =>
+  selectLongestStems(stems).map(getFullTextKey);

@@ -5,6 +5,8 @@ export type MatchTier = 'title' | 'description';
 
 export interface TierState {
   key: string;
+  /** Other keys that every match has, and that have not been counted. */
+  alternativeKeys: string[];
   /** The scans that may have unread entries. */
   scans: Scan[];
   /** Matches that were read but not yet returned, in result order. */
