@@ -1,8 +1,22 @@
+import { existsSync } from 'node:fs';
+
+import { bindModelSecret } from './ai/model/bindModelSecret';
+import { createChatCompletionsModel } from './ai/model/chatCompletionsModel';
+import { readModelConfig } from './ai/model/modelConfig';
 import { createFunctions } from './createFunctions';
 
-module.exports = createFunctions({
-  model: null,
+// The Firebase CLI discovers the functions without loading .env, and requires
+// every declared secret to exist. So the secret is declared only with a model.
+if (existsSync('.env')) {
+  process.loadEnvFile('.env');
+}
+const modelConfig = readModelConfig(process.env);
+
+const functions = createFunctions({
+  model: modelConfig && createChatCompletionsModel(modelConfig),
   // The operator passes a PushSender and a MediaRemover here. See docs/release.md.
   pushSender: null,
   mediaRemover: null,
 });
+
+module.exports = modelConfig ? bindModelSecret(functions) : functions;

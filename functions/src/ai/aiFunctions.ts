@@ -1,5 +1,23 @@
+import { askAssistantContract } from '../../../src/domain/models/callables/askAssistant';
+import { describeListingContract } from '../../../src/domain/models/callables/describeListing';
+import { interpretQueryContract } from '../../../src/domain/models/callables/interpretQuery';
+import { defineCallable } from '../callables/defineCallable';
 import type { CloudFunctions, ServerContext } from '../serverContext';
+import { askAssistant } from './askAssistant';
+import { describeListing } from './describeListing';
+import { interpretQuery } from './interpretQuery';
 
-export const createAiFunctions = (
-  _context: ServerContext,
-): CloudFunctions => ({});
+export const createAiFunctions = (context: ServerContext): CloudFunctions => ({
+  [askAssistantContract.name]: defineCallable(
+    askAssistantContract,
+    (request, caller) => askAssistant(context, request, caller),
+  ),
+  [describeListingContract.name]: defineCallable(
+    describeListingContract,
+    (request, caller) => describeListing(context, request, caller),
+  ),
+  [interpretQueryContract.name]: defineCallable(
+    interpretQueryContract,
+    (request, caller) => interpretQuery(context, request, caller),
+  ),
+});
