@@ -10,7 +10,7 @@ import {
   type Listing,
   listingSchema,
 } from '../../src/domain/models/listing';
-import townRows from '../../src/domain/places/townRows.json';
+import { findTownByName } from '../../src/domain/places/towns';
 import { buildSearchFields } from '../../src/domain/search/plan/searchFields';
 import { describePicture, type Picture, PICTURE_SIDE_PIXELS } from './pictures';
 import type { SeedDocument } from './seedDocument';
@@ -35,7 +35,7 @@ const getAgeMinutes = (rowIndex: number): number =>
 
 const parseRow = (line: string, rowIndex: number, now: number): SeedListing => {
   const row = rowSchema.parse(JSON.parse(line));
-  const town = townRows.find(([name]) => name === row.town);
+  const town = findTownByName(row.town);
   if (!town) {
     throw new Error(`town "${row.town}" of listing "${row.id}" is not bundled`);
   }
@@ -49,8 +49,8 @@ const parseRow = (line: string, rowIndex: number, now: number): SeedListing => {
     ...row,
     isGiveaway: row.priceCents === null,
     photoIds: photos.map(({ photoId }) => photoId),
-    lat: town[2],
-    lng: town[3],
+    lat: town.lat,
+    lng: town.lng,
     aiDescriptionUsed: false,
     createdAt,
     updatedAt: createdAt,
