@@ -10,7 +10,10 @@ const REFUSAL =
   /\b(?:ne(?:chce|chci|treb|posiel|posil|poslem|platim|zaplatim|dam\b|davam|davaj|pytam|ziadam|klik|otvar|musite|potrebuj|zadav|beriem|budem|robim|mozem)|nie je mozn|neni mozn|neda\b|nejde|not possible|nikdy|nikomu|never|(?:don.?t|do not|won.?t) (?:pay|send|need|want|give)|no (?:deposit|need)|bez zaloh)/;
 /** "In advance" that is not about money: "vopred ďakujem". */
 const COURTESY =
-  /\b(?:(?:vopred|predem|dopredu) (?:vam )?(?:dakuj|dekuj|dik|vdak|zavol|napis|dohod)\w*|(?:dakuj|dekuj|thank|vediet|vedet|zavol|ozv|napis|dohod|know)\w* (?:\w+ ){0,2}(?:vopred|predem|dopredu|in advance))/g;
+  /\b(?:(?:vopred|predem|dopredu) (?:vam )?(?:dakuj|dekuj|dik|vdak|upozor|hovorim|sa ospravedl|zavol|napis|dohod)\w*|(?:dakuj|dekuj|thank|vediet|vedet|zavol|ozv|napis|dohod|know)\w* (?:(?!plat|zaplat|peni|zaloh)\w+ ){0,4}(?:vopred|predem|dopredu|in advance))/g;
+
+/** A double negative asks for it after all: "bez zálohy to nepodržím". */
+const DOUBLE_NEGATIVE = /\bbez (?:zalohy|platby) (?:\w+ ){0,4}ne\w{2}/;
 
 const normalizeMessage = (text: string): string =>
   foldText(text)
@@ -18,7 +21,7 @@ const normalizeMessage = (text: string): string =>
     .replace(/\s+/g, ' ')
     .replace(COURTESY, '')
     .split(CLAUSE_BOUNDARY)
-    .filter(clause => !REFUSAL.test(clause))
+    .filter(clause => DOUBLE_NEGATIVE.test(clause) || !REFUSAL.test(clause))
     .join('');
 
 /** Returns whether the chat message `text` fits a known marketplace fraud. */

@@ -14,4 +14,4 @@ export const COMMON_WORDS = `
   plot, doska, sieť, voda, káva, víno, olej, farba, motor, svetlo, sedlo, gumy,
   filter, zdroj, čerpadlo, kompresor, bazén, gril, vaňa, krb, sud, hrniec,
   panvica, taniere, poháre, fľaša, hodiny, kvety, rastliny, balkón, pivnica,
-  veľkosť, cena, záruka`;
+  veľkosť, cena, záruka, pro`;

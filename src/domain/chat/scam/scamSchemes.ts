@@ -11,6 +11,9 @@ export const SCAM_SCHEMES: ScamScheme[] = [
   { required: ['cardData'] },
   { required: ['secretCode'], excluded: 'courier' },
   { required: ['secretCode', 'money'], excluded: 'safePayment' },
+  { required: ['code', 'sms'], excluded: 'courier' },
+  { required: ['verification', 'bank', 'obligation'] },
+  { required: ['onlineBanking', 'claim'], excluded: 'safePayment' },
   { required: ['credentials', 'bank'] },
   { required: ['identityCopy'] },
   { required: ['remoteAccess'] },
@@ -19,24 +22,28 @@ export const SCAM_SCHEMES: ScamScheme[] = [
   // A page that poses as a courier, a bank or the marketplace.
   { required: ['link', 'money', 'claim'] },
   { required: ['link', 'courier', 'claim'], excluded: 'safePayment' },
-  { required: ['link', 'courier', 'money'], excluded: 'harmlessContent' },
+  { required: ['link', 'courier'], excluded: 'reference' },
+  { required: ['link', 'money'], excluded: 'reference' },
   { required: ['link', 'order', 'claim'] },
   { required: ['link', 'bank', 'claim'] },
   { required: ['link', 'alreadyPaid'] },
   { required: ['link', 'paymentDemand'] },
-  { required: ['paymentLink'] },
   { required: ['accountThreat', 'link'] },
   { required: ['accountThreat', 'claim'] },
 
   // A move to a channel where such a page can be sent without a warning.
   { required: ['messenger', 'money'], excluded: 'safePayment' },
-  { required: ['messenger', 'link'], excluded: 'harmlessContent' },
+  { required: ['messenger', 'link'], excluded: 'reference' },
+  { required: ['email', 'courier', 'claim'], excluded: 'reference' },
   { required: ['email', 'money', 'claim'], excluded: 'safePayment' },
 
   // A courier who is to bring cash, after the seller pays a fee.
   { required: ['courierWithCash'] },
   { required: ['courier', 'cashEnvelope'] },
   { required: ['releaseFee'] },
+  { required: ['receivingMoney'] },
+  { required: ['fee', 'money', 'obligation'], excluded: 'ordinaryCost' },
+  { required: ['verification', 'amount', 'transfer'] },
   { required: ['fee', 'refund'] },
 
   // Money before the goods are seen.
@@ -45,10 +52,13 @@ export const SCAM_SCHEMES: ScamScheme[] = [
   { required: ['deposit', 'transfer'], excluded: 'safePayment' },
   { required: ['absence', 'money', 'transfer'], excluded: 'safePayment' },
   { required: ['absence', 'money', 'courier'], excluded: 'safePayment' },
+  { required: ['absence', 'amount', 'transfer'], excluded: 'safePayment' },
+  { required: ['absence', 'deposit'] },
   { required: ['untraceablePayment'] },
   { required: ['voucher', 'code'] },
 
   // A payment that was never made.
   { required: ['overpayment', 'transfer', 'refund'] },
+  { required: ['cheque', 'transfer'] },
   { required: ['heldPayment'] },
 ];

@@ -5,16 +5,13 @@ const matchAny = (...alternatives: RegExp[]): RegExp =>
 
 export const SCAM_SIGNALS = {
   link: matchAny(
-    /https?:|www\.|odkaz(?!te)|link(?:om|em|s)?\b|(?:tomto|tohto|tom) linku|formular|klikn|click/,
-    /[a-z0-9-]{2,}\.(?:sk|cz|com|net|org|eu|info|online|site|shop|xyz|top|app|example)\b/,
+    /https?:|www\.|(?<!necha\w{1,3} (?:mi |vam )?)odkaz(?!te)|link(?:om|em|s)?\b|(?:tomto|tohto|tom) linku|formular|na (?:ich|tej|tejto|jejich|te) stran[kc]e|klikn|click/,
+    /[a-z0-9]{2,}\.(?:sk|cz|com|net|org|eu|info|online|site|shop|xyz|top|app|example)\b/,
     /[a-z0-9]+\.[a-z]{2,}\/\w|naskenuj|oskenuj/,
-  ),
-  paymentLink: matchAny(
-    /(?:odkaz|link)\w* (?:na|pre|pro|k) (?:platb|zaplat|zaplac|uhrad)|(?:platobn|platebn|payment)\w* (?:odkaz|link|bran)/,
   ),
   money: matchAny(
     /platb|platob|platit|zaplat|uhrad|peniaz|penaz|peniz|penez|sum[auy]\b|ci?astk|prostri?edk/,
-    /zaloh[auy]\b|kauci|pay|paid|money|funds|deposit/,
+    /zaloh[auy]\b|kauc[ie]|pay|paid|money|funds|deposit/,
   ),
   amount: matchAny(/\d+ ?(?:e\b|eur|€)|polovi[cn]|half/),
   paymentDemand: matchAny(
@@ -48,26 +45,43 @@ export const SCAM_SIGNALS = {
     /poplat\w* za (?:poist|pojist|aktiv|overen|uvoln|odblok)/,
     /(?:zaplatte|uhradte|musite (?:\w+ )?(?:zaplatit|uhradit)) (?:\w+ )?(?:poisten|poistn|pojist|clo\b)/,
   ),
+  verification: matchAny(
+    /overen[iy]|overte|overit|verifik|verif|identifikac|autorizac/,
+  ),
+  obligation: matchAny(/musi|treba|potrebn|nutn|must|need to|have to/),
+  /** Costs that honest sellers talk about. */
+  ordinaryCost: matchAny(
+    /dobierk|dobirk|prepis|katast|notar|mesacn|rocn|energi|najom|pzp|stk/,
+  ),
+  receivingMoney: matchAny(
+    /(?:na|pre|pro|k) (?:prij[ae]ti|obdrzan|pripisan)\w* (?:penaz|penez|platb|sumy)|to receive (?:the |your )?(?:money|payment|funds)/,
+  ),
   fee: matchAny(/poplat|poisten|poistn|pojist|fee\b|insurance/),
+  cheque: matchAny(/sek(?:om|em)?\b|cheque|cashier.?s check/),
   refund: matchAny(/vrat|vracen|preplat|refund|send (?:\w+ ){0,3}back/),
   overpayment: matchAny(
     /omylom|omylem|preplat[oek]|by mistake|accidentally|overpa/,
   ),
   cardData: matchAny(
+    /bank\w* (?:\w+ ){0,2}kart\w*\W+(?:\w+ ){0,4}(?:cisl|udaj)/,
+    /(?:troj|tri|3)[ -]?(?:mi?e?stn|cisl)\w* (?:\w+ ){0,3}(?:zadn|zozadu|kart)/,
     /(?<!grafick\w{1,2} )(?:kart[auy]|card) (?:z|from) (?:oboch|obou|both)|(?:zadn\w* stran\w*|back of (?:your|the)|photo of your) (?:\w+ )?(?:karty|card)/,
     /(?:cisl|cisi?el|udaj|detail|platnost|expirac)\w* (?:(?:z|zo|ze|o|k|ku|na|od|vas\w*|svoj\w*|tvoj\w*|sve|platobn\w*|platebn\w*|bankov\w*|kreditn\w*|debetn\w*|zadn\w*|stran\w*) ){0,4}(?:kart[aeuy]\b|kreditk)/,
-    /(?:zad[ae]j|vloz|over|prepoj)\w* (?:tam |svoju |vasu |svou )?(?:platobnu |platebni |bankovu )?kartu/,
+    /(?:zad[ae]|overte|prepoj|pripojte)\w* (?:tam |svoju |vasu |svou )?(?:platobnu |platebni |bankovu )?kartu/,
     /(?:od|vy)?fot\w* (?:\w+ ){0,2}(?:platob|plateb|bankov|kreditn|debetn)\w* kart/,
     /cv[vc]2?\b|zostat\w* na (?:vas\w* )?(?:karte|ucte)|card (?:number|detail|info|data)/,
   ),
   secretCode: matchAny(
     /(?:prisiel|prisel|pride|prijde|dostanete|dostali ste) (?:\w+ ){0,3}kod/,
-    /(?:overovac|autorizacn|potvr[dz]ovac|verifikacn|sms|(?:6|sest)[ -]?mi?e?stn)\w*[ -]kod/,
+    /(?:overovac|autorizacn|potvrd?zovac|verifikacn|sms|(?:6|sest)[ -]?mi?e?stn)\w*[ -]kod/,
     /(?:kod|code)\w*,? (?:\w+ ){0,5}(?:sms|z banky|zo spravy|prisiel|prisel|pride|prijde|dostan|dostal|received|got)/,
     /(?:sms|sprav|zprav)\w*[,.]? (?:\w+,? ){0,4}(?:posl|prepos|napis|nadikt|povedz|daj)\w* (?:\w+ ){0,3}kod/,
     /(?:verification|confirmation|sms|digit|one-time) code/,
   ),
   credentials: matchAny(/hesl[oa]|prihlasovac|pin\b|password|login/),
+  onlineBanking: matchAny(
+    /(?:internet)?banking|bankovnictv|(?:svojej|vasej|sve|vasi|svoju|vasu|your) bank/,
+  ),
   bank: matchAny(
     /bank|internetbank|(?<!(?:sim|sd|pamatov\w{1,2}|grafick\w{1,2}) )(?:kart[aeuy]\b|card)|paypal/,
   ),
@@ -75,9 +89,9 @@ export const SCAM_SIGNALS = {
     /(?:(?:od|vy)?fot|kopi|sken|scan|photo|copy|picture)\w* (?:\w+ ){0,3}(?:obciansk|obcian|obcan|op\b|id\b|passport)/,
   ),
   messenger: matchAny(/what?s ?app?|[vw][ao](?:ts|c)ap|telegram|viber|wa\.me/),
-  /** What people share a link to in an honest chat. */
-  harmlessContent: matchAny(
-    /map[auye]?\b|poloh|vide[oa]|fot[oke]|photo|navod|manual|recenzi|paramet|sledov|track/,
+  /** What honest links lead to: a shop's price, a map, photos, tracking. */
+  reference: matchAny(
+    /st[oa][jl][iao]?\b|kupova|kupil|ten isty|rovnak|obchod|e-?shop|cennik|map[auye]?\b|poloh|vide[oa]|fot[oke]|photo|navod|manual|recenzi|paramet|sledov|track/,
   ),
   remoteAccess: matchAny(/any ?desk|team ?viewer|vzdialen\w* pristup/),
   bankApproval: matchAny(
@@ -85,18 +99,20 @@ export const SCAM_SIGNALS = {
   ),
   email: matchAny(/e-?mail|mail/),
   inAdvance: matchAny(
+    /(?:az|iba|len|jen) (?:ked|kdyz|ak) (?:\w+ ){0,2}(?:peniaz|peniz|platb|zaplat)/,
     /vopred|dopredu|predem|in advance|up ?front|pred (?:obhliadk|prohlidk)|before (?:the )?viewing/,
     /(?:najprv|najskor|nejdriv|nejprve)\w* (?:\w+ ){0,3}(?:zaplat|uhrad|platb|peniaz|peniz|polovi|\d+ ?(?:e\b|eur|€))/,
     /az po (?:zaplaten|zaplacen|uhrad|platbe|prijati)|(?:pay|send|transfer)\w* (?:\w+ ){0,3}first/,
   ),
   deposit: matchAny(
-    /zaloh[auy]\b|zavdav|preddav|kauci|depozit|rezervacn\w* poplat|(?:ako|jako|na|za) rezervac|deposit|reservation fee/,
+    /zaloh[auy]\b|zavdav|preddav|kauc[ie]|depozit|rezervacn\w* poplat|(?:ako|jako|na|za) rezervac|deposit|reservation fee/,
   ),
   transfer: matchAny(
-    /posl[iea]|zasl[iea]|uhrad|preved|prevod(?:om|em)?\b|zaplatte|na (?:\w+ )?ucet|iban|revolut|send|transfer|wire/,
+    /(?:po|za)sl(?:[iau]|e(?!dn))|uhrad|preved|prevod(?:om|em)?\b|zaplatte|na (?:\w+ )?ucet|iban|revolut|send|transfer|wire/,
   ),
   absence: matchAny(
-    /zahranic|(?:som|zijem|pracujem|byvam|jsem) (?:\w+ )?vo? (?:anglick|anglii|nemeck|rakusk|taliansk|spanielsk|irsk|norsk|svedsk|holandsk|francuzsk|svajciarsk|londyn|usa)|v cudzine|v cizine|mimo (?:slovensk|republik)|na misii|abroad|overseas|out of the country/,
+    /(?:i am|i.m|living|working) (?:\w+ )?in (?:the )?(?:uk|usa|england|germany|london|spain)/,
+    /zahranic|(?:som|zijem|pracujem|byvam|jsem) (?:\w+ )?vo? (?:anglick|anglii|nemeck|rakusk|taliansk|spanielsk|irsk|norsk|svedsk|holandsk|francuzsk|svajciarsk|londyn|usa)|v cudzine|v cizine|mimo (?:slovensk|republik)|na misii|plosine|na lodi|oil rig|abroad|overseas|out of the country/,
   ),
   /** A way to pay only once the goods are in sight. */
   safePayment: matchAny(
@@ -107,6 +123,7 @@ export const SCAM_SIGNALS = {
     /western union|money ?gram|paysafe|friends (?:and|&) family/,
     /(?:plat|zaplat|uhrad|pay|posl|send)\w* (?:\w+ ){0,4}(?:bitcoin|btc|usdt|[ck]rypt|gift card|darcekov\w* kart)/,
   ),
+  sms: matchAny(/sms|esemes|(?:v|zo|ze) (?:sprav|zprav)|text message/),
   voucher: matchAny(
     /(?:darcekov|darkov|steam|itunes|google play|dobijac)\w* (?:kart|kupon|pouk)|gift card/,
   ),

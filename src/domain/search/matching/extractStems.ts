@@ -33,6 +33,22 @@ const buildSynonymIndexes = (): SynonymIndexes => {
 
 let synonymIndexes: SynonymIndexes | undefined;
 
+const MAX_CACHED_WORDS = 100_000;
+const stemCache = new Map<string, string>();
+
+/** Listings repeat their words, and a lookup costs a fraction of `stem`. */
+const getCachedStem = (word: string): string => {
+  let wordStem = stemCache.get(word);
+  if (wordStem === undefined) {
+    if (stemCache.size >= MAX_CACHED_WORDS) {
+      stemCache.clear();
+    }
+    wordStem = stem(word);
+    stemCache.set(word, wordStem);
+  }
+  return wordStem;
+};
+
 /** Returns the longest synonym that starts at `words[index]`. */
 const findSynonymAt = (
   words: string[],
@@ -54,7 +70,7 @@ const findSynonymAt = (
  */
 export const extractStems = (text: string): string[] => {
   const words = splitContentWords(text);
-  const stems = words.map(stem);
+  const stems = words.map(getCachedStem);
   const canonicalStems = new Set<string>();
   let nextIndex = 0;
   stems.forEach((wordStem, index) => {

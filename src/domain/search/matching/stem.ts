@@ -9,9 +9,9 @@ const createRules = (minStemLength: number, endings: string): EndingRule[] =>
 /** Case endings of Slovak nouns and adjectives, longest first. */
 const ENDING_RULES = [
   // The higher minimum keeps the "i" of short loanwords: "audio" is not "audi".
-  ...createRules(4, 'iami iach iam iou iom ium ia ie ii io iu em mi um'),
+  ...createRules(4, 'iami iou iom ium ia ie ii io iu em mi um'),
   ...createRules(3, 'ovia ieho iemu ami ach och ovi eho emu ych ymi ich imi'),
-  ...createRules(3, 'ov om ou am ym im ej a e i o u y'),
+  ...createRules(3, 'iach iam ov om ou am ym im ej a e i o u y'),
 ].sort((first, second) => second.ending.length - first.ending.length);
 
 const RULES_BY_LAST_LETTER = new Map(

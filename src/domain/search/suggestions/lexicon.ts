@@ -1,13 +1,12 @@
 import { foldText } from '../../text/foldText';
 import { splitTerms } from '../../vocabulary/categoryTerms';
 import { COMMON_WORDS } from '../../vocabulary/commonWords';
-import {
-  listTerms,
-  type Term,
-  type TermKind,
-} from '../../vocabulary/vocabulary';
+import { listTerms, type TermKind } from '../../vocabulary/vocabulary';
 import { stem } from '../matching/stem';
-import { listSynonymGroups } from '../matching/synonymGroups';
+import {
+  listSynonymGroups,
+  type SynonymGroup,
+} from '../matching/synonymGroups';
 
 export interface Lexicon {
   /** Accented names and their single words by folded text, most common first. */
@@ -22,20 +21,39 @@ const RANK_OFFSETS: Record<TermKind, number> = {
   qualifiers: 20,
 };
 
-const getOverallRank = ({ rank, kind }: Term): number =>
-  rank + RANK_OFFSETS[kind];
+/** Added to a term's rank for its synonyms: "sedačka" trails "gauč". */
+const SYNONYM_RANK_OFFSET = 15;
+
+/** Returns the terms and their synonyms, most common first. */
+const listRankedNames = (synonymGroups: SynonymGroup[]): string[] => {
+  const synonymsByName = new Map(
+    synonymGroups.map(group => [group.canonicalName, group.synonyms]),
+  );
+  return listTerms()
+    .flatMap(term => {
+      const rank = term.rank + RANK_OFFSETS[term.kind];
+      const synonyms = synonymsByName.get(term.text) ?? [];
+      return [
+        { name: term.text, rank },
+        ...synonyms.map(({ name }) => ({
+          name,
+          rank: rank + SYNONYM_RANK_OFFSET,
+        })),
+      ];
+    })
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ name }) => name);
+};
 
 const buildLexicon = (): Lexicon => {
   const synonymGroups = listSynonymGroups();
   const names = [
-    ...listTerms()
-      .sort((first, second) => getOverallRank(first) - getOverallRank(second))
-      .map(({ text }) => text),
-    ...synonymGroups.map(({ canonicalName }) => canonicalName),
+    ...listRankedNames(synonymGroups),
     ...splitTerms(COMMON_WORDS),
-    ...synonymGroups.flatMap(({ synonyms }) =>
-      synonyms.map(({ name }) => name),
-    ),
+    ...synonymGroups.flatMap(({ canonicalName, synonyms }) => [
+      canonicalName,
+      ...synonyms.map(({ name }) => name),
+    ]),
   ];
   const words = names.flatMap(name => name.split(/[ -]/));
   const spellings = new Map<string, string>();

@@ -1,20 +1,50 @@
 import { foldText } from '../../text/foldText';
+import { detectCategory } from '../../vocabulary/detectCategory';
 import { extractStems } from '../matching/extractStems';
 import { STOP_WORDS } from '../matching/stopWords';
 import { getLexicon } from './lexicon';
 
 const HALF_TYPED_WORD = /[a-z]{2}$/;
-/** How many trailing words may start a name; a longer match ranks higher. */
-const TRAILING_WORD_COUNTS = [3, 2, 1];
+const HALF_TYPED_TOWN = /\s(?:v|vo|pri|okolie|in|near)\s+\S+$/;
+/** How many trailing words may start a phrase; a longer match ranks higher. */
+const PHRASE_WORD_COUNTS = [3, 2];
 
-const completeTrailingWords = (
-  words: string[],
-  wordCount: number,
-): string[] => {
-  const prefix = foldText(words.slice(-wordCount).join(' '));
+const findSpellings = (typedWords: string[]): string[] => {
+  const prefix = foldText(typedWords.join(' '));
   return [...getLexicon().spellings]
     .filter(([folded]) => folded.startsWith(prefix))
-    .map(([, spelling]) => [...words.slice(0, -wordCount), spelling].join(' '));
+    .map(([, spelling]) => spelling);
+};
+
+const isCompleteWord = (word: string): boolean =>
+  STOP_WORDS.has(word) || getLexicon().spellings.has(word);
+
+const completePhrase = (words: string[]): string[] =>
+  PHRASE_WORD_COUNTS.filter(wordCount => wordCount <= words.length).flatMap(
+    wordCount =>
+      findSpellings(words.slice(-wordCount)).map(spelling =>
+        [...words.slice(0, -wordCount), spelling].join(' '),
+      ),
+  );
+
+/** Prefers the category of the words before: "ikea ko" is a "komoda". */
+const completeLastWord = (words: string[]): string[] => {
+  const lastWord = words[words.length - 1] ?? '';
+  const leadingText = words.slice(0, -1).join(' ');
+  if (leadingText === '') {
+    return findSpellings([lastWord]);
+  }
+  if (isCompleteWord(foldText(lastWord))) {
+    return [];
+  }
+  const spellings = findSpellings([lastWord]);
+  const category = detectCategory(leadingText);
+  const preferred = spellings.filter(
+    spelling => category !== null && detectCategory(spelling) === category,
+  );
+  return [...new Set([...preferred, ...spellings])].map(
+    spelling => `${leadingText} ${spelling}`,
+  );
 };
 
 /**
@@ -25,17 +55,16 @@ export const suggestCompletions = (
   rawQuery: string,
   limit: number,
 ): string[] => {
-  const words = rawQuery.trimStart().split(/\s+/);
-  const lastWord = foldText(words[words.length - 1] ?? '');
-  const endsWithStopWord = words.length > 1 && STOP_WORDS.has(lastWord);
-  if (!HALF_TYPED_WORD.test(lastWord) || endsWithStopWord) {
+  const foldedQuery = foldText(rawQuery);
+  if (!HALF_TYPED_WORD.test(foldedQuery) || HALF_TYPED_TOWN.test(foldedQuery)) {
     return [];
   }
-  const candidates = TRAILING_WORD_COUNTS.filter(
-    wordCount => wordCount <= words.length,
-  ).flatMap(wordCount => completeTrailingWords(words, wordCount));
+  const words = rawQuery.trim().split(/\s+/);
   const completionsByStems = new Map<string, string>();
-  for (const candidate of candidates) {
+  for (const candidate of [
+    ...completePhrase(words),
+    ...completeLastWord(words),
+  ]) {
     const key = extractStems(candidate).join(' ');
     completionsByStems.set(key, completionsByStems.get(key) ?? candidate);
   }

@@ -20,7 +20,8 @@ export const ANIMALS_TERMS: CategoryTerms = {
     ragdoll, mainská mývalia, sphynx, baranček, vtáky, pštros, perličky, kačky,
     somárik, alpaka, pavúk, sklípkan, slimáky, axolotl, cichlidy, malinois,
     dalmatín, bulteriér, stafordšír, samojed, akita, shiba, kavalier, čuvač,
-    salašnícky pes, sedlo na koňa`,
+    salašnícky pes, sedlo na koňa, neónky, pancierniky, mečovky, bojovnica,
+    prísavníky, amadiny, rozela, hrdličky, králiček`,
   brands: `
     Royal Canin, Purina, Whiskas, Acana, Trixie, Ferplast, Eheim, Juwel`,
   qualifiers: `

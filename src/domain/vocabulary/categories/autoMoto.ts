@@ -17,7 +17,9 @@ export const AUTO_MOTO_TERMS: CategoryTerms = {
     mikrobus, veterán, kabriolet, SUV, pitbike, minibike, chopper, intercooler,
     kompresor klimatizácie, palubná doska, tachometer, rozvody, zotrvačník,
     lambda sonda, palivové čerpadlo, stierače, xenóny, rezervné koleso, vlečka,
-    pluh, nabíjačka autobatérií, štartovacie káble`,
+    pluh, nabíjačka autobatérií, štartovacie káble, enduro, kroska, motokára,
+    nakladač, bager, vysokozdvižný vozík, predná maska, zadné svetlá,
+    predné svetlá, brzdový strmeň, hlava valcov`,
   brands: `
     Škoda, Octavia, Fabia, Volkswagen, BMW, Audi, Mercedes, Ford, Opel,
     Peugeot, Renault, Citroën, Toyota, Kia, Hyundai, Passat, Golf, Superb,
@@ -32,7 +34,9 @@ export const AUTO_MOTO_TERMS: CategoryTerms = {
     Goodyear, Hankook, Bridgestone, TDI, TSI, HDi, dCi, CRDi, Yamaha R,
     Yamaha FZ, Continental, Dunlop, Alpinestars, Dainese, Caddy, Multivan,
     Transit, Sprinter, Vivaro, Punto, Avensis, Auris, Civic, Vitara, Saab,
-    Cupra, Lancia, R13, R14, R15, R16, R17, R18, R19, R20`,
+    Cupra, Lancia, R13, R14, R15, R16, R17, R18, R19, R20, Kymco, Keeway,
+    Triumph, Can-Am, Polaris, Linhai, Liaz, Avia, Scania, Dodge, Jaguar,
+    Chrysler, SsangYong, CDTI, TDCi, CDI, TFSI`,
   qualifiers: `
     moto, motorkársky, motocyklový, motokrosový`,
 };

@@ -25,7 +25,9 @@ export const ELECTRONICS_TERMS: CategoryTerms = {
     tlakomer, keyboard, varič, pamäť, chladič procesora, PC zostava,
     slúchadlový zosilňovač, reprosústava, switch, tyčový mixér, šľahač,
     mlynček na kávu, parná stanica, flash disk, sieťová karta, zvuková karta,
-    diktafón, e-čítačka`,
+    diktafón, e-čítačka, PC zdroj, herný set, sieťový disk, smart zásuvka,
+    smart žiarovka, videovrátnik, fotoblesk, navigácia, multicooker, remoska,
+    sodastream`,
   brands: `
     Samsung, Apple, Xiaomi, Lenovo, Huawei, Sony, LG, Asus, Acer, Dell, HP,
     Nintendo, Galaxy, Redmi, Honor, Motorola, Nokia, OnePlus, Realme, Pixel,
@@ -37,8 +39,10 @@ export const ELECTRONICS_TERMS: CategoryTerms = {
     Roomba, Rowenta, Tefal, Sencor, DeLonghi, Nespresso, Thermomix, Hisense,
     TCL, Steam Deck, Oculus, Meta Quest, DDR, HDMI, USB, Bluetooth, WiFi,
     Fritz, Tapo, Ubiquiti, MikroTik, Gigabyte, Corsair, Seagate, SanDisk,
-    Tamron, Instax, Polaroid, Krups, Saeco, Zanussi, Liebherr, Vorwerk,
-    KitchenAid, Poco, Oppo, Toshiba`,
+    Tamron, Instax, Krups, Saeco, Zanussi, Liebherr, Vorwerk, KitchenAid, Poco,
+    Oppo, Toshiba, Seasonic, EVGA, Zotac, AOC, BenQ, HyperX, SteelSeries,
+    Anker, Jabra, Beats, Onkyo, Marantz, Roborock, Kärcher, Candy, Jura,
+    Nivona`,
   qualifiers: `
     elektronický`,
 };

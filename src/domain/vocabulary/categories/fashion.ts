@@ -13,7 +13,9 @@ export const FASHION_TERMS: CategoryTerms = {
     kravata, motýlik, čiapka, šiltovka, klobúk, šál, šatka, rukavice, okuliare,
     slnečné okuliare, prsteň, náušnice, náramok, náhrdelník, retiazka,
     prívesok, brošňa, obrúčky, šperky, bižutéria, parfum, boots, šľapy,
-    dreváky, lacláče, polokošeľa, bolerko, korzet, plášť, manžetové gombíky`,
+    dreváky, lacláče, polokošeľa, bolerko, korzet, plášť, manžetové gombíky,
+    trenčkot, baloniak, kimono, pelerína, smoking, nákrčník, čelenka,
+    kozmetická taštička`,
   brands: `
     Nike, Adidas, Zara, New Balance, Puma, Reebok, Converse, Vans, Jordan,
     Air Max, Guess, Michael Kors, Tommy Hilfiger, Calvin Klein, Levi's, Levis,

@@ -16,10 +16,12 @@ export const FURNITURE_TERMS: CategoryTerms = {
     umývadlo, TV stolík, TV skrinka, TV stena, TV komoda, PC stôl, PC stolík,
     kôš na bielizeň, sušiak, futón, topper, kancelársky kontajner, kartotéka,
     barový pult, dvojkreslo, trojsedačka, dvojsedačka, jednolôžko, dvojlôžko,
-    posteľná bielizeň, toaletný stolík`,
+    posteľná bielizeň, toaletný stolík, čelo postele, stolová doska, podnož,
+    periňák, rohová lavica, kvetinový stojan, dekorácie, fotorám, behúň`,
   brands: `
     IKEA, Jysk, Kondela, Sconto, Möbelix, Asko, Decodom, Kallax, Malm, Hemnes,
-    Pax, Brimnes, Ektorp, Poäng, Thonet`,
+    Pax, Brimnes, Ektorp, Poäng, Thonet, Dormeo, Tempur, XXXLutz, Lack, Kivik`,
   qualifiers: `
-    nábytkový, jedálenský, ratanový, čalúnený, kúpeľňový`,
+    nábytkový, jedálenský, ratanový, čalúnený, kúpeľňový, obývačkový, obývací,
+    spálňový, predsieňový, vešiakový, šatníkový, policový, sektorový, posteľný`,
 };

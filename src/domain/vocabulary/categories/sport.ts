@@ -15,7 +15,9 @@ export const SPORT_TERMS: CategoryTerms = {
     snežnice, čelovka, hojdacia sieť, viazanie, sánky, prehadzovačka, vidlica,
     pedále, cyklotaška, cyklodres, BMX, gravel, olympijská os, kolieskové lyže,
     lyžiarske palice, trekingové palice, lavínový vyhľadávač, športtester,
-    boilies, nástrahy`,
+    boilies, nástrahy, multipress, bench lavica, medicinbal, nakladacia činka,
+    slackline, kite, freestyle kolobežka, karabíny, kempingový varič, bradlá,
+    hokejová výstroj, boby`,
   brands: `
     Kellys, CTM, Author, Merida, Specialized, Trek, Giant, Scott, Cube, Canyon,
     Cannondale, Ghost, Dema, Kross, Haibike, Lapierre, Shimano, SRAM, Atomic,
@@ -29,5 +31,7 @@ export const SPORT_TERMS: CategoryTerms = {
     basketbalový, volejbalový, florbalový, bedmintonový, brankársky,
     horolezecký, lezecký, ferratový, potápačský, plavecký, kempingový,
     trekingový, turistický, pingpongový, biliardový, veslovací, fitness,
-    cvičenie, joga`,
+    cvičenie, joga, boxovací, bežecký, kaprový, kaprársky, feeder, prívlačový,
+    muškársky, vodácky, gymnastický, squashový, hádzanársky, outdoorový,
+    zjazdový`,
 };

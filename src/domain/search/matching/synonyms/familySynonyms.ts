@@ -30,7 +30,8 @@ parfum, parfém, voňavka, =perfume
 
 export const KIDS_SYNONYMS = `
 kočík, kočiar, kočiarik, kočárek, stroller, =pram, pushchair
-autosedačka, auto sedačka, car seat
+autosedačka, auto sedačka, sedačka do auta, car seat
+cyklosedačka, sedačka na bicykel
 postieľka, postýlka, =cot, crib
 kolíska, kolébka, cradle
 hračka, toy, toys
