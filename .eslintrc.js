@@ -33,6 +33,7 @@ module.exports = {
     'android/',
     'ios/',
     'functions/lib/',
+    'dev/functions/build/',
     'dev/web/dist/',
     '!.*.js',
   ],

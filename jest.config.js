@@ -1,5 +1,8 @@
 const sharedOptions = {
-  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/functions/lib/'],
+  modulePathIgnorePatterns: [
+    '<rootDir>/.cache/',
+    '<rootDir>/dev/functions/build/',
+  ],
 };
 
 module.exports = {

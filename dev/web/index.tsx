@@ -1,3 +1,45 @@
 import { registerRootComponent } from 'expo';
-import { Text } from 'react-native';
-registerRootComponent(() => <Text>x</Text>);
+import { loadAsync as loadFonts } from 'expo-font';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { App } from '../../src/App';
+import { createServices } from '../../src/createServices';
+import { initializeFirebase } from '../../src/data/firebase/initializeFirebase';
+import { FONTS } from '../../src/presentation/theme/typography';
+import {
+  connectEmulators,
+  DEV_FIREBASE_OPTIONS,
+  DEV_LINKS,
+} from '../devBackend';
+import { getStandInUrl, STACK_PORTS } from '../stack/stackConfig';
+import { createLocalMediaStore } from '../standIns/media/localMediaStore';
+import { createLocalPushChannel } from '../standIns/push/localPushChannel';
+import { browserDevice } from './browserDevice';
+
+const ports =
+  Number(window.location.port) === STACK_PORTS.test.web
+    ? STACK_PORTS.test
+    : STACK_PORTS.dev;
+
+const firebase = initializeFirebase(
+  DEV_FIREBASE_OPTIONS,
+  browserLocalPersistence,
+);
+connectEmulators(firebase, ports);
+
+const services = createServices({
+  firebase,
+  device: browserDevice,
+  links: DEV_LINKS,
+  mediaStore: createLocalMediaStore(getStandInUrl(ports)),
+  pushChannel: createLocalPushChannel(getStandInUrl(ports)),
+});
+
+loadFonts({
+  [FONTS.regular]: require('../../assets/fonts/NotoSans-Regular.ttf'),
+  [FONTS.semiBold]: require('../../assets/fonts/NotoSans-SemiBold.ttf'),
+  [FONTS.bold]: require('../../assets/fonts/NotoSans-Bold.ttf'),
+  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+});
+
+registerRootComponent(() => <App services={services} />);

@@ -84,7 +84,12 @@ export const startEmulators = async (
   supervisor: Supervisor,
   stackName: StackName,
 ): Promise<void> => {
-  const functionsDirectory = getCachePath(stackName, 'functions');
+  // Not under .cache: the emulator does not watch paths that start with a dot.
+  const functionsDirectory = path.join(
+    PROJECT_ROOT,
+    'dev/functions/build',
+    stackName,
+  );
   await buildDevFunctions(supervisor, stackName, functionsDirectory);
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'tumas-'));
   supervisor.addCleanup(() => rmSync(temporaryDirectory, { recursive: true }));
@@ -111,6 +116,8 @@ export const startEmulators = async (
       // The CLI finds its hub through a temporary file named after the project
       // id. With a shared file, the dev stack would export the test stack's data.
       TMPDIR: temporaryDirectory,
+      // Tests always use the scripted model.
+      ...(stackName === 'test' && { MODEL_ENDPOINT_URL: '' }),
     },
     readyPattern: /All emulators ready/,
     logFile: getCachePath(stackName, 'emulators.log'),

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const ERROR_CODES = [
   'offline',
   'permissionDenied',
@@ -34,10 +36,11 @@ export class DomainError extends Error {
 }
 
 /** The serializable part of an error. */
-export interface Failure {
-  code: ErrorCode;
-  retryAt: number | null;
-}
+export const failureSchema = z.object({
+  code: z.enum(ERROR_CODES),
+  retryAt: z.number().nullable(),
+});
+export type Failure = z.infer<typeof failureSchema>;
 
 export const getFailure = (error: unknown): Failure =>
   error instanceof DomainError

@@ -1,9 +1,14 @@
+import { z } from 'zod';
+
 export interface Position {
   lat: number;
   lng: number;
 }
 
-export interface Town extends Position {
-  name: string;
-  district: string;
-}
+export const townSchema = z.object({
+  name: z.string(),
+  district: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+export type Town = z.infer<typeof townSchema>;

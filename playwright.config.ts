@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+
+import {
+  LAUNCH_OPTIONS,
+  PHONE_OPTIONS,
+} from './test/e2e/support/browserOptions';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: '.cache/playwright',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    ...PHONE_OPTIONS,
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,22 @@
+import {
+  doc,
+  getDocFromServer,
+  serverTimestamp,
+  updateDoc,
+} from 'firebase/firestore';
+
+import type { OperationSenders } from '../../domain/outbox/Outbox';
+import { commitOnce } from './commitOnce';
+import type { SenderDependencies } from './senderDependencies';
+
+export const createListingStatusSender = ({
+  db,
+}: SenderDependencies): OperationSenders<'changeListingStatus'> => ({
+  changeListingStatus: (_userId, { listingId, status }) => {
+    const reference = doc(db, 'listings', listingId);
+    return commitOnce(
+      updateDoc(reference, { status, updatedAt: serverTimestamp() }),
+      async () => (await getDocFromServer(reference)).get('status') === status,
+    );
+  },
+});

@@ -1,0 +1,1 @@
+export const useActiveConversation = (_conversationId: string): void => {};
