@@ -9,6 +9,7 @@ interface TownEntry {
   town: Town;
   normalizedName: string;
   normalizedAliases: string[];
+  normalizedDistrict: string;
 }
 
 /** The most remote Slovak village is closer than this to a bundled town. */
@@ -27,6 +28,7 @@ const buildTownEntries = (): TownEntry[] => {
   return getBundledTowns().map(town => ({
     town,
     normalizedName: normalizeName(town.name),
+    normalizedDistrict: normalizeName(town.district),
     normalizedAliases: aliases
       .filter(([, name]) => name === town.name)
       .map(([alias]) => normalizeName(alias)),
@@ -55,6 +57,13 @@ const MATCHERS: ((entry: TownEntry, query: string) => boolean)[] = [
     entry.normalizedName.startsWith(query) ||
     entry.normalizedAliases.includes(query),
   (entry, query) => matchesWordPrefixes(entry.normalizedName, query),
+  // "Bratislava-Petržalka", "Zálesie Senec"
+  (entry, query) =>
+    query.includes(' ') &&
+    matchesWordPrefixes(
+      `${entry.normalizedName} ${entry.normalizedDistrict}`,
+      query,
+    ),
   (entry, query) => matchesMistypedPrefix(entry.normalizedName, query),
 ];
 

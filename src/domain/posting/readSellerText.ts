@@ -3,7 +3,11 @@ import { detectCategory } from '../vocabulary/detectCategory';
 import { detectGiveaway } from './sellerText/detectGiveaway';
 import { findAskingPrice } from './sellerText/findAskingPrice';
 import { findCondition } from './sellerText/findCondition';
-import { findTitleTokens, formatTitle } from './sellerText/findTitle';
+import {
+  findTitleClause,
+  findTitleTokens,
+  formatTitle,
+} from './sellerText/findTitle';
 import { findTown } from './sellerText/findTown';
 import { splitClauses } from './sellerText/splitClauses';
 
@@ -21,10 +25,7 @@ export interface SellerTextFields {
 /** Reads the fields of a listing from the seller's own sentences. */
 export const readSellerText = (text: string): SellerTextFields => {
   const clauses = splitClauses(text);
-  const titleClause =
-    clauses.find(clause =>
-      findTitleTokens(clause).some(token => token.kind === 'word'),
-    ) ?? null;
+  const titleClause = findTitleClause(clauses);
   const title = titleClause && formatTitle(findTitleTokens(titleClause));
   const sellerClauses = { clauses, titleClause };
   return {

@@ -22,7 +22,7 @@ const NOUN_PARADIGMS: Paradigm[] = [
   ['vrable', ['vrabloch', 'vrabel']],
   ['tatry', ['tatrach', 'tatier']],
   ['ice', ['iciach', 'icach', 'icich', 'iciam', 'icami', 'ic']],
-  ['ce', ['ciach', 'cach', 'cich', 'ciam', 'ciec']],
+  ['ce', ['ciach', 'cach', 'cich', 'ciam', 'iec']],
   ['ky', ['kach', 'koch', 'kov', 'iek', 'ok', 'k']],
   ['ec', ['ca', 'ci', 'com']],
   ['ok', ['ka', 'ku', 'kom']],

@@ -23,7 +23,7 @@ export interface Amount extends Match<number> {
   unitIndex: number;
 }
 
-const MULTIPLIERS = { thousand: 1000, million: 1_000_000 };
+const MULTIPLIERS = { hundred: 100, thousand: 1000, million: 1_000_000 };
 const FIRST_GROUP = /^[1-9]\d{0,2}$/;
 const THOUSANDS_GROUP = /^\d{3}(?:[.,]\d{1,2})?$/;
 
@@ -94,6 +94,13 @@ const readUnit = (tokens: Token[], index: number): Match<Unit> | null => {
   if (labelsNextNumber || startsNextWord || isLineStart(tokens, index)) {
     return null;
   }
+  // Volts and amperes are units only when attached: "12V", but "do 12 v Nitre".
+  if (
+    isAttached(tokens, index) &&
+    ['v', 'a'].includes(getTokenText(tokens, index))
+  ) {
+    return { value: 'measure', endIndex: index + 1 };
+  }
   return readDashSuffix(tokens, index) ?? readUnitWord(tokens, index);
 };
 
@@ -119,25 +126,31 @@ export const readAmount = (tokens: Token[], index: number): Amount | null => {
   };
 };
 
-const BRANDS_WITH_E_MODELS = [
-  'bmw',
-  'mercedes',
-  'benz',
-  'fiat',
-  'glc',
-  'gle',
-  'lexus',
-  'deskjet',
-  'envy',
-  'husqvarna',
-];
+/** True for "13 400", which is one number or two; false for "13 000". */
+export const hasAmbiguousGrouping = (tokens: Token[], index: number): boolean =>
+  FIRST_GROUP.test(getTokenText(tokens, index)) &&
+  isThousandsGroup(tokens, index + 1) &&
+  !getTokenText(tokens, index + 1).startsWith('0');
+
+const BRANDS_WITH_E_MODELS = new Set(
+  'bmw mercedes benz glc gle fiat lexus hp deskjet laserjet officejet envy husqvarna'.split(
+    ' ',
+  ),
+);
+const MAX_IPHONE_GENERATION = 25;
 
 /** True for "iPhone 16e" and "BMW 330e", which look like "50e" for 50 euros. */
 export const isModelEndingInE = (
   tokens: Token[],
   index: number,
-  amount: Amount,
-): boolean =>
-  getTokenText(tokens, amount.unitIndex) === 'e' &&
-  (amount.value % 5 !== 0 ||
-    BRANDS_WITH_E_MODELS.includes(getTokenText(tokens, index - 1)));
+  { value, unitIndex }: Amount,
+): boolean => {
+  const previousWord = getTokenText(tokens, index - 1);
+  const isUnlikelyPrice = value > 100 && ![0, 5, 9].includes(value % 10);
+  return (
+    getTokenText(tokens, unitIndex) === 'e' &&
+    (isUnlikelyPrice ||
+      BRANDS_WITH_E_MODELS.has(previousWord) ||
+      (previousWord === 'iphone' && value <= MAX_IPHONE_GENERATION))
+  );
+};

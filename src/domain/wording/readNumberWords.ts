@@ -30,7 +30,7 @@ const NUMERALS: [number, string][] = [
   [70, 'sedemdesiat sedemdesiatich seventy'],
   [80, 'osemdesiat osemdesiatich eighty'],
   [90, 'devatdesiat devatdesiatich ninety'],
-  [100, 'sto sta stovka stovky stovku stoviek stovek hundred'],
+  [100, 'sto sta ste  stovka stovky stovku stoviek stovek stovak hundred'],
   [1000, 'tisic tisica tisice tisicov tisicky tisicku tisicok thousand'],
   [1_000_000, 'milion miliona milionu miliony milionov million'],
 ];

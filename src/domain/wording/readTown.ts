@@ -20,8 +20,9 @@ import {
   type Match,
   type Token,
 } from './tokenize';
-import { matchTownName } from './townNameIndex';
+import { matchMistypedCity, matchTownName } from './townNameIndex';
 
+const MAX_PREFIX_TOKEN_COUNT = 6;
 const TOWNS_BY_CODE = new Map(Object.entries(TOWN_CODES));
 
 /** Returns the index after "v okolí", "okr." or "odber:". */
@@ -30,9 +31,13 @@ export const skipPlacePrefixes = (tokens: Token[], index: number): number => {
   const followsDistance =
     ['od', 'of'].includes(getTokenText(tokens, index)) &&
     readUnitWord(tokens, index - 1)?.value === 'kilometer';
-  let endIndex = followsDistance ? index + 1 : index;
+  // Myjava is the one town that takes "na" instead of "v".
+  const precedesMyjava =
+    getTokenText(tokens, index) === 'na' &&
+    getTokenText(tokens, index + 1) === 'myjave';
+  let endIndex = followsDistance || precedesMyjava ? index + 1 : index;
   let prefix = readPlacePrefix(tokens, endIndex);
-  while (prefix) {
+  while (prefix && endIndex - index < MAX_PREFIX_TOKEN_COUNT) {
     endIndex = skipSymbols(tokens, prefix.endIndex, ['.', ':']);
     prefix = readPlacePrefix(tokens, endIndex);
   }
@@ -60,11 +65,13 @@ const readTownName = (
   index: number,
   hasPrefix: boolean,
 ): Match<string> | null => {
-  const match = matchTownName(tokens, index);
+  const match =
+    matchTownName(tokens, index) ??
+    (hasPrefix ? matchMistypedCity(tokens, index) : null);
   const typedWord = tokens[index]?.raw.normalize('NFC').toLowerCase() ?? '';
   if (
     !match ||
-    ACCENTED_HOMOGRAPHS.has(typedWord) ||
+    (match.endIndex === index + 1 && ACCENTED_HOMOGRAPHS.has(typedWord)) ||
     (!hasPrefix && !match.isNominative)
   ) {
     return null;
@@ -77,7 +84,10 @@ const readTownName = (
     return hasPrefix && isProperNoun ? match : null;
   }
   if (AMBIGUOUS_NAMES.has(match.matchedName)) {
-    return hasPrefix || isProperNoun ? match : null;
+    const hasOfficialDiacritics =
+      typedWord === match.value.toLowerCase() &&
+      typedWord !== match.matchedName;
+    return hasPrefix || isProperNoun || hasOfficialDiacritics ? match : null;
   }
   return match;
 };
@@ -101,6 +111,15 @@ const readTownAt = (
   readTownName(tokens, index, hasPrefix) ??
   readTownCode(tokens, index, hasPrefix);
 
+/** Returns the index after the second town of "v Prešove alebo Košiciach". */
+const skipAlternativeTown = (tokens: Token[], index: number): number => {
+  const alternative =
+    getTokenText(tokens, index) === 'alebo'
+      ? readTownAt(tokens, index + 1, true)
+      : null;
+  return alternative?.endIndex ?? index;
+};
+
 /** Reads "Nitra", "pri Košiciach" or "BA a okolie" as the official name. */
 export const readTown = (
   tokens: Token[],
@@ -116,7 +135,10 @@ export const readTown = (
   if (!town || WORDS_AFTER_NAMESAKES.has(getTokenText(tokens, town.endIndex))) {
     return null;
   }
-  const endIndex = skipBorough(tokens, town.endIndex);
+  const endIndex = skipAlternativeTown(
+    tokens,
+    skipBorough(tokens, town.endIndex),
+  );
   return {
     value: town.value,
     endIndex: readPlaceSuffix(tokens, endIndex)?.endIndex ?? endIndex,

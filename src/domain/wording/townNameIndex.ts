@@ -1,6 +1,7 @@
 import { getBundledTowns } from '../places/bundledTowns';
 import { TOWN_NICKNAMES } from '../places/townAliases';
 import { foldText } from '../text/foldText';
+import { isOneEditApart } from '../text/isOneEditApart';
 import { declineTownName, type WordForms } from './declineTownName';
 import { getTokenText, skipSymbols, type Match, type Token } from './tokenize';
 
@@ -21,6 +22,9 @@ const QUALIFIER_START = / (?=(?:nad|pod|pri|na) )/;
 const WORD_SEPARATORS = ['.', '-', '/'];
 const MAX_ABBREVIATION_LENGTH = 5;
 const LARGE_TOWN_COUNT = 60;
+const REGIONAL_CAPITAL_COUNT = 8;
+/** A shorter word is too often one edit from a town: "trave", "Trnave". */
+const MIN_MISTYPED_LENGTH = 7;
 
 const createPattern = (spelling: string, name: string): TownPattern => {
   const [head = '', qualifier] = spelling.split(QUALIFIER_START);
@@ -144,15 +148,45 @@ export const matchTownName = (
 
 let largeTownPatterns: TownPattern[] | undefined;
 
-/** True when `tokens` are the first letters of a large town, in any case. */
-export const isStartOfLargeTown = (tokens: Token[]): boolean => {
+const getLargeTownPatterns = (): TownPattern[] => {
   largeTownPatterns ??= getBundledTowns()
     .slice(0, LARGE_TOWN_COUNT)
     .map(({ name }) => createPattern(name, name));
+  return largeTownPatterns;
+};
+
+/** Matches a one-word regional capital with one mistyped letter: "bratislve". */
+export const matchMistypedCity = (
+  tokens: Token[],
+  index: number,
+): TownNameMatch | null => {
+  const text = getTokenText(tokens, index);
+  if (text.length < MIN_MISTYPED_LENGTH) {
+    return null;
+  }
+  const pattern = getLargeTownPatterns()
+    .slice(0, REGIONAL_CAPITAL_COUNT)
+    .find(({ words }) =>
+      words.every(word =>
+        word.declinedForms.some(form => isOneEditApart(form, text)),
+      ),
+    );
+  return pattern
+    ? {
+        value: pattern.name,
+        endIndex: index + 1,
+        isNominative: false,
+        matchedName: foldText(pattern.name),
+      }
+    : null;
+};
+
+/** True when `tokens` are the first letters of a large town, in any case. */
+export const isStartOfLargeTown = (tokens: Token[]): boolean => {
   // A single letter may be a size: "tričko v M".
   return (
     getTokenText(tokens, 0).length > 1 &&
-    largeTownPatterns.some(({ words }) =>
+    getLargeTownPatterns().some(({ words }) =>
       tokens.every((token, index) =>
         words[index]?.declinedForms.some(form => form.startsWith(token.text)),
       ),

@@ -30,7 +30,8 @@ const chooseEuros = (
     ),
   ];
   const finalAmounts = getAmounts('final');
-  const plainAmounts = isNegotiable
+  const needsStatedPrice = isNegotiable || getAmounts('unknown').length > 0;
+  const plainAmounts = needsStatedPrice
     ? getAmounts('stated')
     : getAmounts('stated', 'bare');
   const [euros = null, ...rivalAmounts] =

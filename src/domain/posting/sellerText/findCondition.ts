@@ -11,18 +11,19 @@ import { findTitleStart } from './findTitle';
 const PRECEDENCE: Condition[] = ['forParts', 'likeNew', 'used', 'new'];
 
 /** Statements that only a seller makes; a query never has them. */
-const readStatement = createPhraseReader<Condition | 'none'>({
+const readStatement = createPhraseReader({
   forParts: `nejde|neda zapnut|nastartovat, neda sa zapnut|nastartovat,
     nezapina|nezapne|nestartuje, does not work`,
-  likeNew:
-    'pouzivan*|nosen*|jazden* minimalne|malo, pouzit*|pouzivan*|nosen*|obut* par krat',
+  likeNew: `pouzivan*|nosen*|jazden* minimalne|malo, pouzit*|pouzivan*|nosen*|obut* par krat,
+    na sebe raz|dvakrat, raz|dvakrat na sebe`,
   used: 'pouzival|pouzivala|pouzivali, po jednom|dvoch|1|2 dietati|detoch',
   none: `bez znamok|stop pouzivania|nosenia, ziadne znamky|stopy pouzivania,
     nie|nebol|nebola|nikdy|not poskoden*|buran*|havarovan*|rozbit*|nov*|new,
     nie je|su poskoden*|pokazen*|rozbit*|nov*|buran*,
     kupovan*|kupen*|kupil|kupila|kupili|kupe|kupy|kupujem|mam|mame|za|cena|bought nov*|new,
-    kupil|kupila|kupili som|sme nov*, kupil|kupila|kupili som|sme si nov*,
-    kupovan*|kupen* ako nov*`,
+    kupil|kupila|kupili|dostal|dostala|dostali som|sme nov*,
+    kupil|kupila|kupili som|sme si nov*,
+    stal|stala|stali|stoji nov*, kupovan*|kupen* ako nov*`,
 });
 
 const WORDS_AFTER_PREDICATE = new Set(

@@ -1,187 +1,122 @@
-import { findMatches, findValues, type Span } from '../../wording/findMatches';
+import { findMatches, findValues } from '../../wording/findMatches';
 import type { Reader } from '../../wording/phraseReader';
-import {
-  isModelEndingInE,
-  readAmount,
-  type Amount,
-} from '../../wording/readAmount';
+import { readAmount } from '../../wording/readAmount';
+import { readCondition } from '../../wording/readCondition';
 import { readTown } from '../../wording/readTown';
 import { readMeasureLabel } from '../../wording/tables/units';
+import { getTokenText } from '../../wording/tokenize';
+import { findMoneyAmounts, getPreviousWord } from './findMoneyAmounts';
 import {
-  getTokenText,
-  isAlphanumeric,
-  isAttached,
-} from '../../wording/tokenize';
-import { readOtherPriceSuffix, readPriceCue, readPriceTail } from './priceCues';
+  readNeutralWord,
+  readPriceCue,
+  readPriceSuffix,
+  readSideNoteStart,
+} from './priceCues';
 import type { Clause } from './splitClauses';
 
 /**
  * - `final`: "teraz 80 €", "spolu 120 €"
  * - `stated`: "cena 80 €", "predám za 80 €"
  * - `bare`: "80 €"
- * - `unclear`: a range, or "Golf 7 900 €", which has two readings
+ * - `unclear`: "80-100 €"
+ * - `unknown`: "stoličky 15 €", after words that no table explains
  * - `other`: postage, the price once paid, the price of an accessory
  */
-export type PriceRole = 'final' | 'stated' | 'bare' | 'unclear' | 'other';
+export type PriceRole =
+  'final' | 'stated' | 'bare' | 'unclear' | 'unknown' | 'other';
 
 export interface PriceMention {
   euros: number;
   role: PriceRole;
-  startIndex: number;
 }
 
-type AmountSpan = Span<Amount & { isRange: boolean }>;
+const SUFFIX_CUE_LENGTH = 3;
 
-const WORDS_BEFORE_PRICE = [
-  'za',
-  'cena',
-  'cenu',
-  'je',
-  'stoji',
-  'stoja',
-  'spolu',
-  'teraz',
-  'len',
-  'iba',
-  'chcem',
-  'pytam',
-  'for',
-  'price',
-  'asking',
-];
+const readNeutralPhrase: Reader<unknown> = (tokens, index) =>
+  readTown(tokens, index) ??
+  readCondition(tokens, index) ??
+  readPriceCue(tokens, index) ??
+  readMeasureLabel(tokens, index) ??
+  readAmount(tokens, index) ??
+  readNeutralWord(tokens, index);
 
-const readAmountOrRange: Reader<AmountSpan['value']> = (tokens, index) => {
-  const first = readAmount(tokens, index);
-  if (!first) {
-    return null;
-  }
-  const second = ['-', 'az'].includes(getTokenText(tokens, first.endIndex))
-    ? readAmount(tokens, first.endIndex + 1)
-    : null;
-  // "iPhone 13 - 400 €" is a model and a price.
-  const isRange =
-    second !== null &&
-    (first.unit ?? 'euro') === 'euro' &&
-    (isAttached(tokens, first.endIndex) ||
-      (first.value < second.value && first.value * 3 >= second.value));
-  const amount = isRange ? second : first;
-  // "30 eur/ks"
-  const isPerUnit =
-    getTokenText(tokens, amount.endIndex) === '/' &&
-    tokens[amount.endIndex + 1]?.kind === 'word';
-  return {
-    value: { ...amount, isRange },
-    endIndex: amount.endIndex + (isPerUnit ? 2 : 0),
-  };
-};
-
-/** Returns the word or number before `index`, past any symbols. */
-const getPreviousWord = (clause: Clause, index: number): string =>
-  clause.slice(0, index).filter(isAlphanumeric).pop()?.text ?? '';
-
-const isMoney = (
-  clause: Clause,
-  { value: amount, startIndex, endIndex }: AmountSpan,
-): boolean => {
-  const previousWord = getPreviousWord(clause, startIndex);
-  const isAnnounced = WORDS_BEFORE_PRICE.includes(previousWord);
-  if (amount.unit === 'euro') {
-    return (
-      isAnnounced ||
-      previousWord === '' ||
-      !isModelEndingInE(clause, startIndex, amount)
-    );
-  }
-  const isPhoneNumber =
-    /^0\d/.test(getTokenText(clause, startIndex)) ||
-    getTokenText(clause, startIndex - 1) === '+';
-  const endsPhrase =
-    !isAlphanumeric(clause[endIndex]) ||
-    readPriceTail(clause, endIndex) !== null ||
-    readTown(clause, endIndex) !== null;
-  const isPriceLabel =
-    ['za', 'cena', 'cenu', 'price', 'asking'].includes(previousWord) ||
-    (isAnnounced &&
-      clause.slice(0, startIndex).some(token => token.text === 'cena'));
-  return amount.unit === null && isPriceLabel && endsPhrase && !isPhoneNumber;
-};
-
-/** True for "Golf 7 900 €" and "veľ. 38 150 €": the first digits may be no part of the price. */
-const hasAmbiguousGrouping = (
-  clause: Clause,
-  { startIndex }: AmountSpan,
-  isTitleClause: boolean,
-): boolean => {
-  const hasSecondNumber = /^[1-9]/.test(getTokenText(clause, startIndex + 1));
-  const previousWord = getPreviousWord(clause, startIndex);
-  const followsName =
-    isTitleClause &&
-    isAlphanumeric(clause[startIndex - 1]) &&
-    !WORDS_BEFORE_PRICE.includes(previousWord);
-  const followsLabel =
-    [1, 2].some(offset => readMeasureLabel(clause, startIndex - offset)) &&
-    !/\d/.test(previousWord);
-  return (
-    clause[startIndex]?.kind === 'number' &&
-    hasSecondNumber &&
-    (followsName || followsLabel)
+/** True when no word of `tokens` could name something else that has a price. */
+const isNeutral = (tokens: Clause): boolean => {
+  const spans = findMatches(tokens, readNeutralPhrase);
+  return tokens.every(
+    (token, index) =>
+      token.kind !== 'word' ||
+      spans.some(span => span.startIndex <= index && index < span.endIndex),
   );
 };
 
 /** Classifies an amount by the words between it and the previous amount. */
-const getCueRole = (context: Clause, isTitleClause: boolean): PriceRole => {
-  const cues = findValues(context, readPriceCue);
+const getPrefixRole = (context: Clause, isTitleClause: boolean): PriceRole => {
+  const cueSpans = findMatches(context, readPriceCue).filter(
+    span => span.value !== 'none',
+  );
+  const cues = cueSpans.map(span => span.value);
   const decisiveCue = cues
-    .filter(cue => cue === 'offer' || cue === 'other')
+    .filter(cue => ['offer', 'former', 'other'].includes(cue))
     .pop();
   if (
+    decisiveCue === 'former' ||
     decisiveCue === 'other' ||
-    ['+', 'plus'].includes(getTokenText(context, 0))
+    readSideNoteStart(context, 0)
   ) {
     return 'other';
   }
-  if (cues.includes('final')) {
-    return 'final';
-  }
-  if (decisiveCue === 'offer' || cues.includes('label')) {
-    return 'stated';
-  }
-  // "nová batéria za 60 €" prices something other than the item.
-  const namesAnotherItem =
+  if (
     !isTitleClause &&
-    context.length > 1 &&
+    decisiveCue !== 'offer' &&
+    !isNeutral(context.slice(cueSpans.pop()?.endIndex))
+  ) {
+    // "bez lampy 35 €" is a second asking price.
+    return getTokenText(context, 0) === 'bez' ? 'unclear' : 'unknown';
+  }
+  if (cues.length > 0) {
+    return cues.includes('final') ? 'final' : 'stated';
+  }
+  // "nový za 600 €" is what the item once cost.
+  const isPurchase =
+    !isTitleClause &&
+    findValues(context, readCondition).includes('new') &&
     getPreviousWord(context, context.length) === 'za';
-  return namesAnotherItem ? 'other' : 'bare';
+  return isPurchase ? 'unknown' : 'bare';
+};
+
+/** Classifies an amount by the words after it: "4 € poštovné", "90 € stál nový". */
+const getSuffixRole = (context: Clause): PriceRole => {
+  if (
+    findValues(context.slice(0, SUFFIX_CUE_LENGTH), readPriceCue).includes(
+      'former',
+    )
+  ) {
+    return 'other';
+  }
+  const suffix = readPriceSuffix(context, 0);
+  return suffix?.endIndex === context.length ? suffix.value : 'bare';
 };
 
 /** Returns the sums of money in `clause`, each with its role. */
 export const findPriceMentions = (
   clause: Clause,
   isTitleClause: boolean,
-): PriceMention[] => {
-  const spans = findMatches(clause, readAmountOrRange).filter(span =>
-    isMoney(clause, span),
+): PriceMention[] =>
+  findMoneyAmounts(clause).map(
+    ({ value: amount, startIndex, endIndex }, spanIndex, spans) => {
+      const context = clause.slice(
+        spans[spanIndex - 1]?.endIndex ?? 0,
+        startIndex,
+      );
+      const prefixRole = getPrefixRole(context, isTitleClause);
+      const role =
+        prefixRole === 'bare' && spanIndex === spans.length - 1
+          ? getSuffixRole(clause.slice(endIndex))
+          : prefixRole;
+      return {
+        euros: amount.value,
+        role: amount.isUnclear && role !== 'other' ? 'unclear' : role,
+      };
+    },
   );
-  return spans.map((span, spanIndex) => {
-    const { value: amount, startIndex, endIndex } = span;
-    const context = clause.slice(
-      spans[spanIndex - 1]?.endIndex ?? 0,
-      startIndex,
-    );
-    const cueRole = getCueRole(context, isTitleClause);
-    const mention = { euros: amount.value, startIndex };
-    const isLastAmount = spanIndex === spans.length - 1;
-    const suffix =
-      isLastAmount && cueRole === 'bare'
-        ? readOtherPriceSuffix(clause, endIndex)
-        : null;
-    if (cueRole === 'other' || suffix?.endIndex === clause.length) {
-      return { ...mention, role: 'other' };
-    }
-    const isUnclear =
-      amount.isRange ||
-      ['od', 'do', 'from'].includes(getPreviousWord(clause, startIndex)) ||
-      hasAmbiguousGrouping(clause, span, isTitleClause);
-    return { ...mention, role: isUnclear ? 'unclear' : cueRole };
-  });
-};

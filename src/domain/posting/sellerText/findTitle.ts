@@ -1,4 +1,5 @@
 import { LIMITS } from '../../models/limits';
+import { detectCategory } from '../../vocabulary/detectCategory';
 import { findMatches } from '../../wording/findMatches';
 import { createPhraseReader, type Reader } from '../../wording/phraseReader';
 import { readCondition } from '../../wording/readCondition';
@@ -9,7 +10,7 @@ import {
   joinTokens,
   type Token,
 } from '../../wording/tokenize';
-import { findPriceMentions } from './findPriceMentions';
+import { findMoneyAmounts } from './findMoneyAmounts';
 import type { Clause } from './splitClauses';
 
 const readOpening = createPhraseReader({
@@ -34,15 +35,32 @@ const readTermsWord = createPhraseReader({
     vo velmi dobrom stave`,
 });
 
+const SELLING_VERBS = new Set(
+  'predam predame predavam predavame ponukam ponukame darujem darujeme prodam selling'.split(
+    ' ',
+  ),
+);
 const PHONE_NUMBER = /^(?:\+|0)\d(?:[ /-]?\d){7,}/;
 const DANGLING_WORDS = new Set(
   'za a aj je su s so v vo z na len iba spolu od for in'.split(' '),
 );
 const NAME_SUFFIXES = ['"', '”', '+', '%', '²'];
 
-/** Returns the index after the greeting and "Predám". */
+const namesGoods = (tokens: Token[]): boolean =>
+  detectCategory(joinTokens(tokens)) !== null;
+
+const findVerbIndex = (clause: Clause): number =>
+  clause.findIndex(token => SELLING_VERBS.has(token.text));
+
+/** Returns the index after the greeting, the reason for selling and "Predám". */
 export const findTitleStart = (clause: Clause): number => {
-  let index = 0;
+  const verbIndex = findVerbIndex(clause);
+  // In "kočík predám aj s fusakom" the item comes before the verb.
+  const hasPreamble =
+    verbIndex > 0 &&
+    !DANGLING_WORDS.has(getTokenText(clause, verbIndex + 1)) &&
+    namesGoods(clause.slice(verbIndex));
+  let index = hasPreamble ? verbIndex : 0;
   while (index < clause.length) {
     const opening = readOpening(clause, index);
     if (!opening && isAlphanumeric(clause[index])) {
@@ -89,7 +107,7 @@ const trimDanglingTokens = (tokens: Token[]): Token[] =>
 
 /** Returns the tokens of `clause` that name the item; empty when none do. */
 export const findTitleTokens = (clause: Clause): Token[] => {
-  const priceIndex = findPriceMentions(clause, true)[0]?.startIndex;
+  const priceIndex = findMoneyAmounts(clause)[0]?.startIndex;
   const tokens = clause
     .slice(findTitleStart(clause), priceIndex)
     .slice(0, LIMITS.titleMaxLength);
@@ -97,6 +115,25 @@ export const findTitleTokens = (clause: Clause): Token[] => {
     span => span.value,
   );
   return trimDanglingTokens(tokens.slice(0, boundary?.startIndex));
+};
+
+/** Returns the first clause that names the item, past one like "Sťahujeme sa". */
+export const findTitleClause = (clauses: Clause[]): Clause | null => {
+  const firstClause = clauses.find(clause =>
+    findTitleTokens(clause).some(token => token.kind === 'word'),
+  );
+  if (!firstClause) {
+    return null;
+  }
+  if (findVerbIndex(firstClause) !== -1 || namesGoods(firstClause)) {
+    return firstClause;
+  }
+  return (
+    clauses.find(
+      clause =>
+        findVerbIndex(clause) !== -1 && namesGoods(findTitleTokens(clause)),
+    ) ?? firstClause
+  );
 };
 
 const truncateAtWord = (title: string): string =>

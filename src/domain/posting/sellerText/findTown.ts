@@ -14,9 +14,10 @@ const readTownCue = createPhraseReader({
 export const findTown = (clauses: Clause[]): string | null => {
   const mentions = clauses.flatMap(clause =>
     findMatches(clause, readTown).map(({ value: name, startIndex }) => {
-      const cue = findValues(clause.slice(0, startIndex), readTownCue).pop();
+      const nameIndex = skipPlacePrefixes(clause, startIndex);
+      const cue = findValues(clause.slice(0, nameIndex), readTownCue).pop();
       // In unpunctuated text, a town with no preposition starts a new thought.
-      const hasPreposition = skipPlacePrefixes(clause, startIndex) > startIndex;
+      const hasPreposition = nameIndex > startIndex;
       return {
         name,
         isPickup: cue === 'pickup',

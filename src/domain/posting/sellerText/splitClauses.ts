@@ -79,7 +79,8 @@ export const splitClauses = (text: string): Clause[] => {
       clause = [];
       clauses.push(clause);
     }
-    if (!endsClause) {
+    // The opening parenthesis stays, and marks its clause as a side note.
+    if (!endsClause || token.text === '(') {
       clause.push(token);
     }
   });

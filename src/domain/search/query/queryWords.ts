@@ -17,8 +17,9 @@ export const readCategoryName = createPhraseReader<Category>({
 export const readFreePhrase = createPhraseReader({
   free: `zadarmo|zdarma|zadara|zadarmiko|gratis|bezplatne|free|giveaway|giveaways,
     darujem|darujeme|daruje|daruju|darujete|daruji|daroval|darovanie|darovane,
-    za odvoz|odnos|darmo|cokoladu, na darovanie, for free, free stuff|items,
-    veci zadarmo|zdarma, za|do 0 €|e|eur|euro`,
+    za odvoz|odnos|darmo|cokoladu, darom, do daru,
+    na darovanie, for free, free stuff|items,
+    veci zadarmo|zdarma`,
 });
 
 /** Words of asking that say nothing about the goods. */
@@ -30,12 +31,20 @@ export const readFillerPhrase = createPhraseReader({
     najdi|najdite|ukaz|ukazte, najdi|najdite|ukaz|ukazte mi,
     predam|predavam|preda|predava|ponukam, na predaj|prodej,
     nejak*|dajak*|hocijak*|akykolvek|nieco|daco|cokolvek|hocico|neco,
+    hlada|zhana sa, ponuknite|ponuka|nepredava|nepreda|predate|predavate,
+    kde|niekde|nekde|dakde, kto by, mam|mame, ktor* stoji|stoja|je|su, co stoji,
+    co, co je, nech, predat, zaujima|zaujimaju ma, moze byt,
+    viete|vies|mozete|mozes mi, najst|poradit|odporucit,
+    vratane|mesacne|daleko|odtialto, od domu|domova|bydliska, do dobrych ruk,
+    osobny odber, dobr*|kvalitn*|slusn*|pekn*, za dobru|rozumnu|nizku cenu,
+    bratislavsk*|trnavsk*|trenciansk*|nitriansk* kraj|kraji|kraja,
+    zilinsk*|banskobystrick*|presovsk*|kosick* kraj|kraji|kraja,
     kto|kdo|niekto|nekdo, ma|nema|nemate niekto|nekdo, mate|nemate,
     lacn*|lacno|levn*|najlacnejs*|vyhodne|surne, prosim|dakujem|ahoj, prosim vas, dobry den,
     hledam|shanim|koupim|koupit|chci|potrebuji|potrebuju|prodam,
     looking|searching for, i am looking for, i '|’ m looking for, im looking for,
     i want|need, i want|need to buy, want to buy, want|wanted|need|buy|please|cheap,
-    for sale, show|find me, anything|something|some,
+    do you have, for sale, show|find me, anything|something|some,
     v|vo dobrom|dobrem|vybornom|super|top|peknom stave|stavu, in good condition,
     odo|ode mna|me, pri mne, blizko mna, v mojom okoli, v okoli|blizkosti, near|from me, nearby,
     cele slovensko, na slovensku, po|na celom slovensku`,
@@ -43,10 +52,12 @@ export const readFillerPhrase = createPhraseReader({
 
 /** Product names that contain a word of a filter. */
 export const readProductName = createPhraseReader({
-  product: `pro|air|xs|airpods|vapor|ninebot|note max, nike|ford|yamaha|isuzu|mi max,
+  product: `pro|air|xs|airpods|vapor|ninebot|note|gopro max, nike|ford|yamaha|isuzu|mi max,
     ford|yamaha|isuzu s|c|b|t|n|x|v|d max, s|c|b max, m 1|2|3|4 max,
     macbook|ipad|airpods|surface|go|buds|imac pro|air, ps|playstation 4|5 pro,
     hands|nike|bpa|gluten|sugar|frost|duty|sim|cruelty free, free run|style|ride|buds|flow,
+    doprava|postovne|dovoz zdarma|zadarmo, mad max,
+    0|1|2|5|10 euro|eur|€ minca|mince|mincu|bankovka|bankovky|bankovku,
     need for speed, most wanted, huawei mate, virtual reality`,
 });
 
@@ -67,11 +78,14 @@ export const readWordBeforeLetter = createPhraseReader({
 
 export const readBoundWord = createPhraseReader({
   max: `do|pod|max|maximalne|maximum|najviac|nanajvys|nejvyse|nejvic|<|≤, < =,
-    menej|mene|lacnejs*|levnejs*|mens*|mlads* ako|nez|jak, nie viac|drahs* ako|nez,
+    menej|mene|lacnejs*|levnejs*|mens*|mlads* ako|nez|jak, 
+    nie|ne viac|vic|vice|drahs*|drazs*|stars*|vacs* ako|nez, maximaln*,
+    nestoji|nestal|nestala viac ako|nez, s rozpoctom, nie|ne nad|cez,
     rozpocet|budget|limit|strop, under|below|within, up to, at most,
     less|cheaper than, no|not more than`,
   min: `od|nad|min|minimalne|minimum|najmenej|aspon|alespon|nejmene|>|≥, > =,
-    viac|vice|vic|drahs*|drazs*|vacs*|novs* ako|nez|jak,
+    viac|vice|vic|drahs*|drazs*|vacs*|novs*|stars* ako|nez|jak,
+    nie|ne menej|mene|lacnejs* ako|nez, minimaln*,
     from|over|above|since, at least, more|newer than`,
   between: 'medzi|mezi|between, v rozmedzi|rozpati|rozsahu',
   price:

@@ -1,7 +1,7 @@
 import type { Reader } from '../../wording/phraseReader';
 import { readCondition } from '../../wording/readCondition';
 import { readTown, skipPlacePrefixes } from '../../wording/readTown';
-import { getTokenText, type Match } from '../../wording/tokenize';
+import { getTokenText, type Match, type Token } from '../../wording/tokenize';
 import { isStartOfLargeTown } from '../../wording/townNameIndex';
 import { IGNORED, type Meaning } from './meaning';
 import {
@@ -16,8 +16,17 @@ export const OPENING_QUOTE = '„';
 export const CLOSING_QUOTE = '“';
 
 const ALTERNATIVE_WORDS = ['alebo', 'aj', 'ci', 'nebo', 'or', '/'];
-/** "farba na nábytok" seeks paint, not furniture. */
-const PURPOSE_PREPOSITIONS = ['na', 'pre', 'pro', 'k', 'o', 'do', 'pod', 'for'];
+const PREPOSITIONS = ['na', 'pre', 'k', 'o', 'do', 'pod', 'so', 'for'];
+
+/** "farba na nábytok" and "auto s novou STK" describe something else. */
+const followsPreposition = (tokens: Token[], index: number): boolean => {
+  const previousWord = getTokenText(tokens, index - 1);
+  // "s" is also a size, so the instrumental ending decides.
+  return (
+    PREPOSITIONS.includes(previousWord) ||
+    (previousWord === 's' && /(?:ou|ym)$/.test(getTokenText(tokens, index)))
+  );
+};
 
 const mapMatch = <Value>(
   match: Match<Value> | null,
@@ -38,6 +47,9 @@ const readQuotedText: Reader<Meaning> = (tokens, index) => {
 };
 
 const readConditionFilter: Reader<Meaning> = (tokens, index) => {
+  if (followsPreposition(tokens, index)) {
+    return null;
+  }
   const match = readCondition(tokens, index);
   if (
     match &&
@@ -52,13 +64,12 @@ const readConditionFilter: Reader<Meaning> = (tokens, index) => {
 };
 
 const readCategoryFilter: Reader<Meaning> = (tokens, index) => {
-  const previousWord = getTokenText(tokens, index - 1);
   // "Range Rover Sport"
   const isModelName =
     tokens[index]?.raw.toLowerCase() === 'sport' &&
     index > 0 &&
     !readFillerPhrase(tokens, index - 1);
-  return isModelName || PURPOSE_PREPOSITIONS.includes(previousWord)
+  return isModelName || followsPreposition(tokens, index)
     ? null
     : mapMatch(readCategoryName(tokens, index), category => ({ category }));
 };
@@ -78,8 +89,8 @@ const READERS: Reader<Meaning>[] = [
   (tokens, index) => mapMatch(readTown(tokens, index), town => ({ town })),
   (tokens, index) =>
     mapMatch(readFreePhrase(tokens, index), () => ({ freeOnly: true })),
-  readConditionFilter,
   readNumericFilter,
+  readConditionFilter,
   readCategoryFilter,
   readHalfTypedTown,
   (tokens, index) => mapMatch(readFillerPhrase(tokens, index), () => IGNORED),

@@ -1,6 +1,10 @@
 import { LIMITS } from '../../models/limits';
 import { convertToCents } from '../../wording/parseDecimal';
-import { isModelEndingInE, type Amount } from '../../wording/readAmount';
+import {
+  hasAmbiguousGrouping,
+  isModelEndingInE,
+  type Amount,
+} from '../../wording/readAmount';
 import { getTokenText, type Match, type Token } from '../../wording/tokenize';
 import { IGNORED, type Meaning, type QueryFilters } from './meaning';
 import {
@@ -15,10 +19,16 @@ const MAX_RADIUS_KM = 500;
 
 /** Goods that are named by a range: a lens "70-200", socks "35-40". */
 const WORDS_BEFORE_NAMED_RANGES = new Set(
-  'objektiv objektivy lens sigma tamron nikkor canon nikon ef rf fe ponozky pancuchy body dupacky'.split(
-    ' ',
-  ),
+  `objektiv objektivy lens sigma tamron nikkor canon nikon ef rf fe ponozky
+  pancuchy body dupacky`.split(/\s+/),
 );
+
+/** "iPhone 11 Max 256" ends with its storage in gigabytes. */
+const STORAGE_SIZES = [64, 128, 256, 512];
+/** A narrower range is one of sizes: "40-45", "140-150". */
+const MIN_PRICE_RANGE_RATIO = 1.15;
+
+const MAX_CLOTHING_SIZE = 190;
 
 const hasQualifier = (
   quantity: Quantity,
@@ -43,7 +53,7 @@ const isYear = (quantity: Quantity): boolean => {
 };
 
 const isRoundPrice = ({ value, multiplier }: Amount): boolean =>
-  multiplier > 1 || value % 5 === 0 || value % 100 === 99;
+  multiplier > 1 || value % 5 === 0 || value % 50 === 49;
 
 /** Tells "100-300" from sizes ("38-39") and models ("18-55"). */
 const isBareRangePrice = (
@@ -55,11 +65,16 @@ const isBareRangePrice = (
   const isNamedRange = tokens
     .slice(0, amountIndex)
     .some(token => WORDS_BEFORE_NAMED_RANGES.has(token.text));
+  const isNarrow =
+    second.value <= MAX_CLOTHING_SIZE &&
+    second.value > first.value &&
+    second.value < first.value * MIN_PRICE_RANGE_RATIO;
   const isFollowedByCeiling =
     ['do', 'max', 'under'].includes(getTokenText(tokens, quantity.endIndex)) &&
     readQuantity(tokens, quantity.endIndex)?.first.unit === 'euro';
   return (
     !isNamedRange &&
+    !isNarrow &&
     !isFollowedByCeiling &&
     isRoundPrice(second) &&
     (isRoundPrice(first) || second.multiplier > 1)
@@ -76,17 +91,21 @@ const isPrice = (tokens: Token[], quantity: Quantity): boolean => {
     );
   }
   if (qualifiers.length === 0) {
-    return (
-      first.unit === 'euro' && !isModelEndingInE(tokens, amountIndex, first)
-    );
+    return first.unit === 'euro';
   }
   // "do dvoch kočíkov" counts things.
   const isCountWord = tokens[amountIndex]?.kind === 'word' && first.value < 10;
-  return first.unit === 'euro' || !isCountWord;
+  const isStorageSize =
+    getTokenText(tokens, amountIndex - 1) === 'max' &&
+    STORAGE_SIZES.includes(first.value);
+  return first.unit === 'euro' || !(isCountWord || isStorageSize);
 };
 
 const getPriceFilters = (quantity: Quantity): QueryFilters => {
   const { first, second } = quantity;
+  if (first.value === 0 && !second?.value) {
+    return hasQualifier(quantity, 'min') ? IGNORED : { freeOnly: true };
+  }
   if (!second) {
     const cents = convertToPriceCents(first.value);
     return hasQualifier(quantity, 'min')
@@ -141,13 +160,32 @@ const isMeasure = (quantity: Quantity): boolean => {
   );
 };
 
+/** True for "iphone 13 300-400" and "iphone 16e do 500e". */
+const startsWithModelNumber = (
+  tokens: Token[],
+  { qualifiers, amountIndex, first, second }: Quantity,
+): boolean => {
+  const isImplausible = second
+    ? first.value > second.value
+    : getTokenText(tokens, amountIndex).length > 1;
+  return (
+    qualifiers.length === 0 &&
+    (isModelEndingInE(tokens, amountIndex, first) ||
+      (hasAmbiguousGrouping(tokens, amountIndex) && isImplausible))
+  );
+};
+
 /** Reads a price, a radius, or a measure that must not be taken for either. */
 export const readNumericFilter = (
   tokens: Token[],
   index: number,
 ): Match<Meaning> | null => {
-  const quantity = readQuantity(tokens, index);
-  if (!quantity) {
+  // "Prešov +25 km"
+  const hasPlusSign =
+    getTokenText(tokens, index) === '+' &&
+    getTokenText(tokens, index + 2) === 'km';
+  const quantity = readQuantity(tokens, hasPlusSign ? index + 1 : index);
+  if (!quantity || startsWithModelNumber(tokens, quantity)) {
     return null;
   }
   const { first, second, endIndex } = quantity;

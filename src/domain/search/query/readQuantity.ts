@@ -33,7 +33,7 @@ const FIRST_MODEL_YEAR = 1930;
 const LAST_MODEL_YEAR = 2039;
 
 const readTrailingBound = createPhraseReader({
-  min: 'a viac|vyssie|vice|vys|novs*, and up|more|above, or more|newer',
+  min: 'a viac|vyssie|vice|vys|novs*, vyssie, and up|more|above, or more|newer',
   max: 'a menej|nizsie|mene, or less, max|maximalne|najviac',
 });
 

@@ -8,11 +8,12 @@ export const readPlacePrefix = createPhraseReader({
     okolo|okolie|okoli|okolia|blizko|blizkosti|nedaleko|pobliz, blizko|nedaleko od,
     okres|okrese|okresu|okr|mesto|meste|mesta|obec|obci|centre|centra,
     lokalita|lokalite|miesto|odber|prevzatie|pickup|location, close to,
-    priamo v`,
+    priamo v, v ramci, osobny odber`,
 });
 
 export const readPlaceSuffix = createPhraseReader({
-  suffix: `okolie|okoli|area|centrum|mesto, a|+|- okolie|okoli|okolia,
+  suffix: `okolie|okoli|area|centrum|mesto|sever|juh|zapad|vychod,
+    a|+|- okolie|okoli|okolia,
     a blizke|blizkom okolie|okoli, and surroundings`,
 });
 
@@ -35,7 +36,7 @@ export const COMMON_WORD_NAMES = createNameSet(`abraham, bab, bela, bina,
 
 /** Words that differ from a town only by their diacritics, in lower case. */
 export const ACCENTED_HOMOGRAPHS = createNameSet(
-  'modrá, modré, modrý, modrú, šála, šále, sála, sále, holič',
+  'modrá, modré,  modrú, šála, šále, sála, sále, holič',
 );
 
 /** Codes that are read without a preposition, in any letter case. */
@@ -44,7 +45,7 @@ export const DISTINCTIVE_CODES = createNameSet(
 );
 
 /** Codes that are read without a preposition only in upper case. */
-export const UPPER_CASE_CODES = createNameSet('po, za, zv, nz, lm, pn, pp');
+export const UPPER_CASE_CODES = createNameSet('po, za, zv, nz, lm, pn');
 
 /** A name or code after one of these words belongs to a product or a person. */
 export const WORDS_BEFORE_NAMESAKES = createNameSet(
@@ -53,5 +54,5 @@ export const WORDS_BEFORE_NAMESAKES = createNameSet(
 
 /** A code before one of these words belongs to a product. */
 export const WORDS_AFTER_NAMESAKES = createNameSet(
-  'krem, cream, gulicky, panel, kukucin, logan',
+  'krem, cream, gulicky, panel, gitara, kukucin, logan',
 );

@@ -19,6 +19,8 @@ const UNITS = {
     tyzden|tyzdne|tyzdnov|tydnu|weeks|dni|hod|hodin|hodiny|mth|minut,
     ks|kus|kusy|kusov|pcs|pary|parov|dielikov|dielov|stran|cyklov|krat,
     osob|osoby|ludi|miest|hracov|izby|izieb|izba|dveri|rooms|sezony|sezon,
+    volt|voltov|poschodie|poschodia|poschodi|triedy|triedu|generacie|gen,
+    . poschodie|poschodia|poschodi|triedy|triedu|rocnika|generacie|storocia,
     kc|czk|korun|usd|$|huf|pln|zl|skk`,
 };
 
@@ -27,7 +29,9 @@ export type Unit = keyof typeof UNITS;
 export const readUnitWord = createPhraseReader(UNITS);
 
 export const readMultiplierWord = createPhraseReader({
-  thousand: 'k|tis|tisic|tisice|tisicov|tisicky|tisicok|thousand, tis .',
+  hundred: 'stovky|stoviek|stovek|stovak',
+  thousand:
+    'k|tis|tisic|tisice|tisicov|tisicky|tisicok|thousand, tis ., - tisic',
   million: 'mil|mio|milion|miliona|miliony|milionov|milionu|million, mil .',
 });
 
