@@ -37,7 +37,7 @@ const getHeadStem = ({ nouns, stems }: TitleSubject): string =>
   nouns[0] ?? stems[0] ?? '';
 
 const isSameKind = (left: TitleSubject, right: TitleSubject): boolean => {
-  if (left.accessories[0] !== right.accessories[0]) {
+  if (left.variant !== right.variant) {
     return false;
   }
   // Different heads can still agree: "Mobil iPhone 13" and "iPhone 13".

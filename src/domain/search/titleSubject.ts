@@ -6,12 +6,16 @@ export interface TitleSubject {
   stems: string[];
   /** The stems that can name a kind of thing. The first is the head noun. */
   nouns: string[];
-  /** The stems that make it another kind of offer than its other nouns suggest. */
-  accessories: string[];
+  /** The stem, if any, that sets it apart from offers of the thing itself. */
+  variant: string | undefined;
 }
 
-/** Folded words that end the subject. */
-const PREPOSITIONS = 'na pre k ku do od s so z zo v vo za bez for with +';
+/** Prepositions and punctuation that end the subject. */
+const DELIMITERS = new Set(
+  'na pre k ku do od s so z zo v vo za bez for with + - – , ('.split(' '),
+);
+
+const TOKEN = /[,(]|(?:\d,\d|[^\s,(])+/g;
 
 /** Adjectives that the endings below miss without accents, units and quantities. */
 const MODIFIERS = `nový starý malý veľký pekný krásny čierny biely sivý šedý
@@ -28,52 +32,53 @@ const BRANDS = `apple samsung sony lg xiaomi huawei lenovo asus acer dell hp
   toyota honda yamaha ktm`;
 
 const ACCESSORIES = `kryt obal puzdro sklo fólia nabíjačka kábel adaptér držiak
-  stojan ovládač remienok batéria displej hra diely disky pneumatiky kolesá
-  nárazník svetlo nosič poťah matrac klietka krmivo pelech prenájom prenajmem`;
+  stojan ovládač remienok batéria displej hra disky pneumatiky kolesá
+  nárazník svetlo nosič poťah matrac klietka krmivo pelech`;
 
-const ACCENTED_ADJECTIVE = /[ýáé],?$/;
-const FOLDED_ADJECTIVE = /^.{3,}(?:(?:ov|ick|eln|[vrsd]en)[yae]|aci[ae]?),?$/;
+/** These count after the subject too: "byt na prenájom", "Fabia na diely". */
+const OFFER_TYPES = 'prenájom prenajmem diely';
+
+const ACCENTED_ADJECTIVE = /[ýáé]$/;
+const FOLDED_ADJECTIVE = /^.{3,}(?:(?:ov|ick|eln|[vrsd]en)[yae]|aci[ae]?)$/;
 const NOUN_STEM = /^[a-z]{2,}$/;
 
-const createWordSets = (): Record<
-  'prepositions' | 'modifiers' | 'accessories',
-  Set<string>
-> => {
-  const stemWords = (words: string): Set<string> =>
-    new Set(words.split(/\s+/).flatMap(word => extractStems(word).slice(-1)));
-  return {
-    prepositions: new Set(PREPOSITIONS.split(' ')),
-    modifiers: stemWords(`${MODIFIERS} ${BRANDS}`),
-    accessories: stemWords(ACCESSORIES),
-  };
-};
+const buildStemSet = (words: string): Set<string> =>
+  new Set(words.split(/\s+/).flatMap(word => extractStems(word).slice(-1)));
 
-let wordSets: ReturnType<typeof createWordSets> | undefined;
+let stemSets:
+  Record<'modifiers' | 'accessories' | 'offerTypes', Set<string>> | undefined;
 
 const isAdjective = (word: string): boolean =>
   ACCENTED_ADJECTIVE.test(word.normalize('NFC').toLowerCase()) ||
   FOLDED_ADJECTIVE.test(foldText(word));
 
 export const parseTitleSubject = (title: string): TitleSubject => {
-  const { prepositions, modifiers, accessories } = (wordSets ??=
-    createWordSets());
-  const words = title.split(/\s+/);
+  const { modifiers, accessories, offerTypes } = (stemSets ??= {
+    modifiers: buildStemSet(`${MODIFIERS} ${BRANDS}`),
+    accessories: buildStemSet(ACCESSORIES),
+    offerTypes: buildStemSet(OFFER_TYPES),
+  });
+  const words = title.match(TOKEN) ?? [];
   const adjectives = extractStems(words.filter(isAdjective).join(' '));
   const isNoun = (stem: string): boolean =>
-    NOUN_STEM.test(stem) && !modifiers.has(stem) && !adjectives.includes(stem);
+    NOUN_STEM.test(stem) &&
+    !modifiers.has(stem) &&
+    !offerTypes.has(stem) &&
+    !adjectives.includes(stem);
   const extractLeadingStems = (wordCount: number): string[] =>
     extractStems(words.slice(0, wordCount).join(' '));
 
-  // A preposition before any noun ends nothing: "Na predaj bicykel".
+  // A delimiter before any noun ends nothing: "Na predaj bicykel".
   const endIndex = words.findIndex(
     (word, index) =>
-      prepositions.has(foldText(word)) &&
-      extractLeadingStems(index).some(isNoun),
+      DELIMITERS.has(foldText(word)) && extractLeadingStems(index).some(isNoun),
   );
   const stems = extractLeadingStems(endIndex < 0 ? words.length : endIndex);
   return {
     stems,
     nouns: stems.filter(isNoun),
-    accessories: stems.filter(stem => accessories.has(stem)),
+    variant:
+      stems.find(stem => accessories.has(stem)) ??
+      extractStems(title).find(stem => offerTypes.has(stem)),
   };
 };
