@@ -1,0 +1,10 @@
+export const createMemoryStorage = (items = new Map()) => ({
+  items,
+  getItem: async key => items.get(key) ?? null,
+  setItem: async (key, value) => {
+    items.set(key, value);
+  },
+  removeItem: async key => {
+    items.delete(key);
+  },
+});
