@@ -1,0 +1,44 @@
+import type { ListingContent } from '../models/listing';
+import { foldText } from '../text/foldText';
+
+export type SafetyCase =
+  'portable' | 'bulky' | 'vehicle' | 'animal' | 'realEstate' | 'giveaway';
+
+export type SafetySubject = Pick<
+  ListingContent,
+  'title' | 'category' | 'isGiveaway'
+>;
+
+/** In "Poťah na gauč", only the words before the preposition name the item. */
+const PURPOSE_PHRASE = / (na|pre|k|ku|do|pod|z|zo|for) .*/;
+
+const BULKY_WORD =
+  /^(gauc|pohovk|(dvoj|troj)?sedack|sedaci|postel|valand|matrac|skrin|satnik|komod|kresl|stol$|stoly|kniznic|regal|vitrin|link[ay]$|prack|susick|chladnick|mraznick|umyvack|sporak|klavir|pianin|trampolin|rotoped|sofa|couch|bed$|wardrobe|table$|fridge)/;
+
+const VEHICLE_PART_WORD =
+  /^(pneu|gum[ay]$|disk|elektron|koles|prilb|helm|nosic|stresn|box$|autobater|bateri|autoradi|autokamer|navigaci|svetl|naraznik|zrkadl|koberc|rohoz|potah|retaz|olej|diel|tazn|kombinez|(moto)?bund|rukavic|tyre|tire|wheel|helmet)/;
+
+/** Selects the handover advice that fits what is being offered. */
+export const getSafetyCase = ({
+  title,
+  category,
+  isGiveaway,
+}: SafetySubject): SafetyCase => {
+  if (category === 'realEstate') {
+    return 'realEstate';
+  }
+  if (category === 'animals' && !PURPOSE_PHRASE.test(foldText(title))) {
+    return 'animal';
+  }
+  if (isGiveaway) {
+    return 'giveaway';
+  }
+  const words = foldText(title)
+    .replace(PURPOSE_PHRASE, '')
+    .split(/[^a-z]+/);
+  if (category === 'autoMoto') {
+    const isPart = words.some(word => VEHICLE_PART_WORD.test(word));
+    return isPart ? 'portable' : 'vehicle';
+  }
+  return words.some(word => BULKY_WORD.test(word)) ? 'bulky' : 'portable';
+};
