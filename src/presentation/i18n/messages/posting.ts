@@ -1,1 +1,4 @@
-export const posting = { sk: {}, en: {} };
+import { postingEn } from './postingEn';
+import { postingSk } from './postingSk';
+
+export const posting = { sk: postingSk, en: postingEn };
