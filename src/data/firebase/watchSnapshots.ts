@@ -42,18 +42,28 @@ export const watchDocument = <Model>(
     error: error => observer.error(convertFirebaseError(error)),
   });
 
+export const watchQuerySnapshots = (
+  query: Query,
+  observer: Observer<DocumentSnapshot[]>,
+): Unsubscribe =>
+  onSnapshot(query, LISTEN_OPTIONS, {
+    next: snapshot => {
+      if (!snapshot.metadata.fromCache) {
+        observer.next(snapshot.docs);
+      }
+    },
+    error: error => observer.error(convertFirebaseError(error)),
+  });
+
 export const watchQuery = <Model>(
   query: Query,
   schema: z.ZodType<Model>,
   observer: Observer<Model[]>,
 ): Unsubscribe =>
-  onSnapshot(query, LISTEN_OPTIONS, {
-    next: snapshot => {
-      if (!snapshot.metadata.fromCache) {
-        observer.next(
-          parseDocuments(schema, snapshot.docs.map(estimatePendingTimestamps)),
-        );
-      }
-    },
-    error: error => observer.error(convertFirebaseError(error)),
+  watchQuerySnapshots(query, {
+    next: snapshots =>
+      observer.next(
+        parseDocuments(schema, snapshots.map(estimatePendingTimestamps)),
+      ),
+    error: observer.error,
   });

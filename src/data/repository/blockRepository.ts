@@ -1,5 +1,35 @@
-import type { Firestore } from 'firebase/firestore';
+import {
+  deleteDoc,
+  doc,
+  type DocumentReference,
+  type Firestore,
+  serverTimestamp,
+  setDoc,
+} from 'firebase/firestore';
+import { z } from 'zod';
 
 import type { BlockRepository } from '../../domain/repository/BlockRepository';
+import { throwDomainError } from '../firebase/firebaseErrors';
+import { watchDocument } from '../firebase/watchSnapshots';
 
-export const createBlockRepository = (_db: Firestore): BlockRepository => ({});
+const blockSchema = z.object({ id: z.string() });
+
+export const createBlockRepository = (db: Firestore): BlockRepository => {
+  const getReference = (
+    userId: string,
+    otherUserId: string,
+  ): DocumentReference => doc(db, 'users', userId, 'blocks', otherUserId);
+  return {
+    watchIsBlocked: (userId, otherUserId, observer) =>
+      watchDocument(getReference(userId, otherUserId), blockSchema, {
+        next: block => observer.next(block !== null),
+        error: observer.error,
+      }),
+    blockUser: (userId, otherUserId) =>
+      setDoc(getReference(userId, otherUserId), {
+        createdAt: serverTimestamp(),
+      }).catch(throwDomainError),
+    unblockUser: (userId, otherUserId) =>
+      deleteDoc(getReference(userId, otherUserId)).catch(throwDomainError),
+  };
+};
