@@ -16,6 +16,8 @@ export const LIMITS = {
   maxFavoriteCount: 500,
   messageMaxLength: 2000,
   reportNoteMaxLength: 500,
+  causeNameMaxLength: 60,
+  causeDescriptionMaxLength: 300,
   maxListingQueryLimit: 100,
   listingsPerDay: 50,
   newConversationsPerHour: 30,
