@@ -1,1 +1,111 @@
-export const charity = { sk: {}, en: {} };
+export const charity = {
+  sk: {
+    title: 'Charita',
+    pledge: {
+      title: '5 % zisku ide na dobrú vec',
+      body: 'Kam presne, o tom každý mesiac rozhodujete vy.',
+    },
+    votingRules: 'Máte jeden hlas. Do konca mesiaca ho môžete zmeniť.',
+    guestNotice: 'Hlasovať môžu prihlásení členovia.',
+    offlineNotice: 'Na hlasovanie potrebujete pripojenie.',
+    voteSaved: 'Ďakujeme, váš hlas je uložený.',
+    ownVote: 'Váš hlas',
+    voteCount_one: '{{count}} hlas',
+    voteCount_few: '{{count}} hlasy',
+    voteCount_many: '{{count}} hlasu',
+    voteCount_other: '{{count}} hlasov',
+    noRound: {
+      title: 'Teraz sa nehlasuje',
+      body: 'Ďalšie kolo pripravujeme. Pozrite sa sem neskôr.',
+    },
+    pastRounds: 'Komu sme pomohli',
+    noVotes: 'V tomto kole nikto nehlasoval.',
+    amountMissing: 'Sumu doplníme',
+    states: {
+      upcoming: 'Pripravené',
+      voting: 'Prebieha hlasovanie',
+      closed: 'Ukončené',
+    },
+    editor: {
+      title: 'Kolo hlasovania',
+      addRound: 'Pripraviť ďalšie kolo',
+      carryOver:
+        'Mesiac bez pripraveného kola prevezme účely z predchádzajúceho.',
+      missingTitle: 'Toto kolo neexistuje',
+      missingBody: 'Vyberte kolo zo zoznamu v časti Moderovanie.',
+      cause: 'Účel {{number}}',
+      name: 'Názov',
+      description: 'Popis',
+      addCause: 'Pridať účel',
+      removeCause: 'Odstrániť účel {{number}}',
+      hasVotes: 'Tento účel už má hlasy, preto sa nedá odstrániť.',
+      conflict:
+        'Zmeny sa nedajú uložiť: odstránený účel medzitým dostal hlas alebo sa kolo skončilo.',
+      amount: 'Darovaná suma (€)',
+      amountHint: 'Sumu uvidia všetci v časti Charita.',
+      saved: 'Kolo je uložené.',
+      discardTitle: 'Zahodiť zmeny?',
+      discardBody: 'Zmeny v tomto kole nie sú uložené.',
+    },
+    validation: {
+      nameRequired: 'Zadajte názov.',
+      nameTooLong: 'Názov môže mať najviac {{causeNameMaxLength}} znakov.',
+      descriptionRequired: 'Napíšte, na čo peniaze pôjdu.',
+      descriptionTooLong:
+        'Popis môže mať najviac {{causeDescriptionMaxLength}} znakov.',
+      amountInvalid: 'Zadajte sumu od 0 do 9 999 999 €, napríklad 1 240,50.',
+    },
+  },
+  en: {
+    title: 'Charity',
+    pledge: {
+      title: '5% of profit goes to charity',
+      body: 'You decide every month where it goes.',
+    },
+    votingRules: 'You have one vote. You can change it until the month ends.',
+    guestNotice: 'Signed-in members can vote.',
+    offlineNotice: 'Voting needs a connection.',
+    voteSaved: 'Thank you, your vote is saved.',
+    ownVote: 'Your vote',
+    voteCount_one: '{{count}} vote',
+    voteCount_other: '{{count}} votes',
+    noRound: {
+      title: 'No vote is open',
+      body: 'We are preparing the next round. Check back later.',
+    },
+    pastRounds: 'Past rounds',
+    noVotes: 'Nobody voted in this round.',
+    amountMissing: 'Amount to follow',
+    states: { upcoming: 'Upcoming', voting: 'Voting', closed: 'Closed' },
+    editor: {
+      title: 'Voting round',
+      addRound: 'Prepare the next round',
+      carryOver:
+        'A month without a prepared round takes the causes of the previous one.',
+      missingTitle: 'This round does not exist',
+      missingBody: 'Choose a round from the list in Moderation.',
+      cause: 'Cause {{number}}',
+      name: 'Name',
+      description: 'Description',
+      addCause: 'Add a cause',
+      removeCause: 'Remove cause {{number}}',
+      hasVotes: 'This cause has votes, so it cannot be removed.',
+      conflict:
+        'The changes cannot be saved: a removed cause has received a vote, or the round has closed.',
+      amount: 'Amount given (€)',
+      amountHint: 'Everyone sees the amount in Charity.',
+      saved: 'The round is saved.',
+      discardTitle: 'Discard changes?',
+      discardBody: 'Your changes to this round are not saved.',
+    },
+    validation: {
+      nameRequired: 'Enter a name.',
+      nameTooLong:
+        'The name can have at most {{causeNameMaxLength}} characters.',
+      descriptionRequired: 'Say what the money is for.',
+      descriptionTooLong:
+        'The description can have at most {{causeDescriptionMaxLength}} characters.',
+      amountInvalid: 'Enter an amount from 0 to 9 999 999 €, such as 1 240.50.',
+    },
+  },
+};
