@@ -1,10 +1,58 @@
-import { doc, type Firestore } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  documentId,
+  type Firestore,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  type Query,
+  query,
+  type QueryDocumentSnapshot,
+  startAfter,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
 
 import { getFailure } from '../../domain/models/errors';
 import { ID_PATTERN } from '../../domain/models/ids';
-import { listingSchema } from '../../domain/models/listing';
-import type { ListingRepository } from '../../domain/repository/ListingRepository';
-import { watchDocument } from '../firebase/watchSnapshots';
+import {
+  LISTING_STATUSES,
+  listingSchema,
+  type ListingStatus,
+  PUBLIC_STATUSES,
+} from '../../domain/models/listing';
+import { parseDocuments } from '../../domain/models/storedDocument';
+import type {
+  ListingRepository,
+  SellerCursor,
+} from '../../domain/repository/ListingRepository';
+import { throwDomainError } from '../firebase/firebaseErrors';
+import { watchDocument, watchQuery } from '../firebase/watchSnapshots';
+
+export const SELLER_PAGE_SIZE = 20;
+
+const UNDELETED_STATUSES = LISTING_STATUSES.filter(
+  status => status !== 'deleted',
+);
+
+const buildSellerQuery = (
+  db: Firestore,
+  sellerId: string,
+  statuses: readonly ListingStatus[],
+): Query =>
+  query(
+    collection(db, 'listings'),
+    where('sellerId', '==', sellerId),
+    where('status', 'in', statuses),
+    orderBy('createdAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+  );
+
+const buildCursor = (snapshot: QueryDocumentSnapshot): SellerCursor => {
+  const { seconds, nanoseconds }: Timestamp = snapshot.get('createdAt');
+  return { seconds, nanoseconds, listingId: snapshot.id };
+};
 
 export const createListingRepository = (db: Firestore): ListingRepository => ({
   watchListing: (listingId, observer) => {
@@ -20,5 +68,34 @@ export const createListingRepository = (db: Firestore): ListingRepository => ({
           ? observer.next(null)
           : observer.error(error),
     });
+  },
+
+  watchOwnListings: (userId, observer) =>
+    watchQuery(
+      buildSellerQuery(db, userId, UNDELETED_STATUSES),
+      listingSchema,
+      observer,
+    ),
+
+  getSellerPage: async (sellerId, cursor) => {
+    const firstPageQuery = query(
+      buildSellerQuery(db, sellerId, PUBLIC_STATUSES),
+      limit(SELLER_PAGE_SIZE),
+    );
+    const pageQuery = cursor
+      ? query(
+          firstPageQuery,
+          startAfter(
+            new Timestamp(cursor.seconds, cursor.nanoseconds),
+            cursor.listingId,
+          ),
+        )
+      : firstPageQuery;
+    const { docs } = await getDocsFromServer(pageQuery).catch(throwDomainError);
+    const lastOfFullPage = docs[SELLER_PAGE_SIZE - 1];
+    return {
+      listings: parseDocuments(listingSchema, docs),
+      nextCursor: lastOfFullPage ? buildCursor(lastOfFullPage) : null,
+    };
   },
 });

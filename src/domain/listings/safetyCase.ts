@@ -6,11 +6,11 @@ export type SafetyCase =
 
 export type SafetySubject = Pick<
   ListingContent,
-  'title' | 'category' | 'isGiveaway'
+  'title' | 'category' | 'condition' | 'isGiveaway'
 >;
 
 /** In "Poťah na gauč", only the words before the preposition name the item. */
-const PURPOSE_PHRASE = / (na|pre|k|ku|do|pod|z|zo|for) .*/;
+const PURPOSE_PHRASE = / (na|pre|k|ku|do|pod|for) .*/;
 
 const BULKY_WORD =
   /^(gauc|pohovk|(dvoj|troj)?sedack|sedaci|postel|valand|matrac|skrin|satnik|komod|kresl|stol$|stoly|kniznic|regal|vitrin|link[ay]$|prack|susick|chladnick|mraznick|umyvack|sporak|klavir|pianin|trampolin|rotoped|sofa|couch|bed$|wardrobe|table$|fridge)/;
@@ -22,22 +22,25 @@ const VEHICLE_PART_WORD =
 export const getSafetyCase = ({
   title,
   category,
+  condition,
   isGiveaway,
 }: SafetySubject): SafetyCase => {
   if (category === 'realEstate') {
     return 'realEstate';
   }
-  if (category === 'animals' && !PURPOSE_PHRASE.test(foldText(title))) {
+  // Pet supplies have a condition; a live animal has none.
+  if (category === 'animals' && condition === null) {
     return 'animal';
   }
   if (isGiveaway) {
     return 'giveaway';
   }
-  const words = foldText(title)
-    .replace(PURPOSE_PHRASE, '')
-    .split(/[^a-z]+/);
+  const foldedTitle = foldText(title);
+  const words = foldedTitle.replace(PURPOSE_PHRASE, '').split(/[^a-z]+/);
   if (category === 'autoMoto') {
-    const isPart = words.some(word => VEHICLE_PART_WORD.test(word));
+    const isPart =
+      PURPOSE_PHRASE.test(foldedTitle) ||
+      words.some(word => VEHICLE_PART_WORD.test(word));
     return isPart ? 'portable' : 'vehicle';
   }
   return words.some(word => BULKY_WORD.test(word)) ? 'bulky' : 'portable';

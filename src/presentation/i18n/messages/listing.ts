@@ -71,10 +71,11 @@ export const listing = {
     },
     status: {
       reserved: 'Predajcovi môžete napísať pre prípad, že z dohody nič nebude.',
+      reservedByMe: 'Záujemcovia inzerát stále vidia a môžu vám písať.',
       sold: 'Táto ponuka už nie je aktuálna.',
       hiddenTitle: 'Inzerát skryl moderátor.',
       hidden: 'Ostatní ho nevidia a nedá sa upraviť.',
-      pending: 'Zmeny odošleme hneď, ako to pripojenie dovolí.',
+      pending: 'Odošleme to hneď, ako budete online.',
     },
     hiddenReasons: {
       scam: 'Dôvod: podozrenie z podvodu.',
@@ -87,12 +88,14 @@ export const listing = {
       body: 'Bol vymazaný alebo skrytý, prípadne je odkaz nesprávny.',
       action: 'Prezrieť inzeráty',
     },
+    deleted: { title: 'Inzerát je vymazaný', body: 'Už ho nikto neuvidí.' },
     area: {
       title: 'Poloha',
       note: 'Poloha je približná. Presné miesto si dohodnite v správach.',
     },
     seller: {
       title: 'Predajca',
+      profile: 'Profil predajcu',
       memberSince: 'Členom od {{month}}',
       listings: 'Inzeráty predajcu',
       emptyTitle: 'Žiadne inzeráty',
@@ -107,7 +110,7 @@ export const listing = {
       emptyTitle: 'Zatiaľ nemáte žiadny inzerát',
       emptyBody: 'Stačí fotka a pár viet. Je to zadarmo.',
       emptyAction: 'Pridať inzerát',
-      guestTitle: 'Nie ste prihlásený',
+      guestTitle: 'Najprv sa prihláste',
       guestBody: 'Svoje inzeráty uvidíte po prihlásení.',
     },
   },
@@ -183,10 +186,11 @@ export const listing = {
     },
     status: {
       reserved: 'You can still message the seller in case the deal is off.',
+      reservedByMe: 'Buyers still see the listing and can message you.',
       sold: 'This offer has ended.',
       hiddenTitle: 'A moderator has hidden this listing.',
       hidden: 'Others cannot see it and it cannot be edited.',
-      pending: 'Your changes will be sent as soon as the connection allows.',
+      pending: 'It will be sent as soon as you are online.',
     },
     hiddenReasons: {
       scam: 'Reason: suspected scam.',
@@ -199,12 +203,14 @@ export const listing = {
       body: 'It was deleted or hidden, or the link is wrong.',
       action: 'Browse listings',
     },
+    deleted: { title: 'Listing deleted', body: 'Nobody can see it any more.' },
     area: {
       title: 'Location',
       note: 'The location is approximate. Agree on the exact place in messages.',
     },
     seller: {
       title: 'Seller',
+      profile: "Seller's profile",
       memberSince: 'Member since {{month}}',
       listings: "Seller's listings",
       emptyTitle: 'No listings',

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+
+import { applyFavoriteOperation } from '../../../../domain/favorites/favoriteChanges';
+import { listNewestFirst } from '../../../../domain/favorites/mergeFavorites';
+import { useOutboxEntries } from '../../../hooks/useOutboxEntries';
+import {
+  selectAccountFavorites,
+  useAccountFavoritesStore,
+  useGuestFavoritesStore,
+} from '../../../store/favoritesStore';
+import { useUserId } from '../../../store/sessionStore';
+
+export interface FavoriteItem {
+  /** The listing's id. */
+  id: string;
+  savedPriceCents: number | null;
+}
+
+interface FavoriteItems {
+  /** Most recently saved first, with the pending changes applied. */
+  items: FavoriteItem[];
+  /** False until this device has received the member's favorites. */
+  isLoaded: boolean;
+}
+
+export const useFavoriteItems = (): FavoriteItems => {
+  const userId = useUserId();
+  const guestFavorites = useGuestFavoritesStore(state => state.favorites);
+  const account = useAccountFavoritesStore();
+  const entries = useOutboxEntries(
+    ({ operation }) => operation.kind === 'changeFavorites',
+  );
+  const items = useMemo(() => {
+    const favorites = entries
+      .map(entry => entry.operation)
+      .reduce(applyFavoriteOperation, {
+        ...guestFavorites,
+        ...selectAccountFavorites(account, userId),
+      });
+    return listNewestFirst(favorites).map(([id, { priceCents }]) => ({
+      id,
+      savedPriceCents: priceCents,
+    }));
+  }, [guestFavorites, account, entries, userId]);
+  return { items, isLoaded: userId === null || account.userId === userId };
+};
