@@ -15,6 +15,7 @@ import { getStandInUrl, STACK_PORTS } from '../stack/stackConfig';
 import { createLocalMediaStore } from '../standIns/media/localMediaStore';
 import { createLocalPushChannel } from '../standIns/push/localPushChannel';
 import { browserDevice } from './browserDevice';
+import { TrayPanel } from './standIns/tray/TrayPanel';
 
 const ports =
   Number(window.location.port) === STACK_PORTS.test.web
@@ -42,4 +43,13 @@ loadFonts({
   MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 });
 
-registerRootComponent(() => <App services={services} />);
+// On a phone, a multiline input grows with its text.
+const INPUT_CSS = 'textarea { field-sizing: content }';
+
+registerRootComponent(() => (
+  <>
+    <style>{INPUT_CSS}</style>
+    <TrayPanel />
+    <App services={services} />
+  </>
+));
