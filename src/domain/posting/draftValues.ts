@@ -36,12 +36,12 @@ export const getFormValues = (
   };
 };
 
-/** Returns the fields whose value comes from the sentences. */
-export const listAutofilledFields = (draft: Draft): FieldName[] => {
-  const textValues = readFormValues(draft.sellerText ?? '');
-  return formValuesSchema
-    .keyof()
-    .options.filter(name => textValues[name] && !(name in draft.sellerValues));
+/** Returns the fields for which `sellerText` gives a value. */
+export const listUnderstoodFields = (
+  sellerText: string | null,
+): FieldName[] => {
+  const textValues = readFormValues(sellerText ?? '');
+  return formValuesSchema.keyof().options.filter(name => textValues[name]);
 };
 
 /** Records that the seller set the field `name`, after which the sentences no longer change it. */

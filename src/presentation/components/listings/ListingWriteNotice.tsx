@@ -9,12 +9,12 @@ import {
 } from '../../../domain/posting/listingWrites';
 import { useServices } from '../../context/ServicesContext';
 import { formatFailure } from '../../i18n/formatFailure';
+import { confirmDiscard } from '../../screens/posting/confirmDiscard';
 import { usePauseMessage } from '../../screens/posting/hooks/usePauseMessage';
 import {
   discardDraft,
   discardPhotos,
 } from '../../screens/posting/store/draftStore';
-import { confirmAction } from '../../store/confirmationStore';
 import { Notice } from '../common/Notice';
 
 interface Props {
@@ -33,15 +33,8 @@ export const ListingWriteNotice = ({ entry }: Props): ReactNode => {
   }
   const isPublish = operation.kind === 'publishListing';
 
-  const confirmDiscard = async (): Promise<void> => {
-    const dialogKey = isPublish ? 'discardDraft' : 'discardChanges';
-    const isConfirmed = await confirmAction({
-      title: t(`${dialogKey}.title`),
-      body: t(`${dialogKey}.body`),
-      confirmLabel: t('common:actions.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const requestDiscard = async (): Promise<void> => {
+    if (await confirmDiscard(isPublish ? 'discardDraft' : 'discardChanges')) {
       discardPhotos(photoFiles, discardFailedWrite(outbox, operation));
       discardDraft(photoFiles, operation.listingId);
     }
@@ -62,7 +55,7 @@ export const ListingWriteNotice = ({ entry }: Props): ReactNode => {
           onPress: () =>
             navigation.navigate('Posting', { editId: operation.listingId }),
         },
-        { label: t('common:actions.discard'), onPress: confirmDiscard },
+        { label: t('common:actions.discard'), onPress: requestDiscard },
       ]}
     />
   );

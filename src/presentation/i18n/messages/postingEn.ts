@@ -11,11 +11,6 @@ export const postingEn = {
   publish: 'Publish',
   saveChanges: 'Save changes',
   edit: 'Edit',
-  editSection: {
-    photos: 'Edit photos',
-    details: 'Edit details',
-    description: 'Edit description',
-  },
   freeOfCharge: 'Posting is free and we take no commission.',
   draftSaved: 'Your draft is saved.',
   signInHint: 'You will sign in before publishing. Your draft is kept.',
@@ -123,9 +118,8 @@ export const postingEn = {
     body: 'The listing stays as it was.',
   },
   replaceDraft: {
-    title: 'Replace your draft?',
+    title: 'Discard your draft?',
     body: 'You have another listing in progress. Its photos and text will be deleted.',
-    confirm: 'Replace',
   },
   unavailable: {
     title: 'You cannot edit this listing',

@@ -11,11 +11,6 @@ export const postingSk = {
   publish: 'Zverejniť',
   saveChanges: 'Uložiť zmeny',
   edit: 'Upraviť',
-  editSection: {
-    photos: 'Upraviť fotky',
-    details: 'Upraviť údaje',
-    description: 'Upraviť popis',
-  },
   freeOfCharge: 'Inzerát je zadarmo a z predaja si nič neberieme.',
   draftSaved: 'Rozpísaný inzerát sme vám uložili.',
   signInHint: 'Pred zverejnením sa prihlásite. Inzerát zostane uložený.',
@@ -124,9 +119,8 @@ export const postingSk = {
     body: 'Inzerát zostane taký, aký bol.',
   },
   replaceDraft: {
-    title: 'Nahradiť rozpísaný inzerát?',
+    title: 'Zahodiť rozpísaný inzerát?',
     body: 'Máte rozpísaný iný inzerát. Jeho fotky aj text sa vymažú.',
-    confirm: 'Nahradiť',
   },
   unavailable: {
     title: 'Tento inzerát nemôžete upraviť',
