@@ -40,7 +40,7 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: COMPACT_FONT_SCALE,
 } as const;
 
-const getStatusBadge = (listing: Listing): BadgeContent | undefined =>
+export const getStatusBadge = (listing: Listing): BadgeContent | undefined =>
   listing.status === 'active'
     ? undefined
     : {
