@@ -1,0 +1,72 @@
+import type { Listing } from '../../models/listing';
+import type { SearchCriteria } from '../../models/search';
+import type { ListingIndex } from '../../repository/ListingIndex';
+import { extractStems } from '../matching/extractStems';
+import type { MatchTier } from '../plan/searchPage';
+import { INITIAL_CURSOR, searchTier } from '../plan/searchTier';
+
+/** A sampled count above this is a lower bound, displayed as "9+". */
+export const MAX_SAMPLED_COUNT = 9;
+
+const TIERS: MatchTier[] = ['title', 'description'];
+const TIER_READ_BUDGET = 40;
+
+/** Reads the first `sizePerTier` title matches and description matches, on a small read budget. */
+export const sampleMatches = async (
+  index: ListingIndex,
+  criteria: SearchCriteria,
+  sizePerTier: number,
+): Promise<Listing[]> => {
+  const search = {
+    criteria,
+    stems: extractStems(criteria.text),
+    pageSize: sizePerTier,
+    readBudget: TIER_READ_BUDGET,
+  };
+  const results = await Promise.all(
+    TIERS.map(tier => searchTier(index, search, { ...INITIAL_CURSOR, tier })),
+  );
+  return results.flatMap(({ matches }) => matches);
+};
+
+const sampleNewestMatches = (
+  index: ListingIndex,
+  criteria: SearchCriteria,
+  sizePerTier: number,
+): Promise<Listing[]> =>
+  sampleMatches(index, { ...criteria, sort: 'newest' }, sizePerTier);
+
+export const hasMatches = async (
+  index: ListingIndex,
+  criteria: SearchCriteria,
+): Promise<boolean> =>
+  (await sampleNewestMatches(index, criteria, 1)).length > 0;
+
+/** Counts the giveaways that `includeFree` would add to the results. */
+export const countExcludedGiveaways = async (
+  index: ListingIndex,
+  criteria: SearchCriteria,
+): Promise<number> => {
+  if (criteria.freeOnly || criteria.includeFree) {
+    return 0;
+  }
+  const giveaways = await sampleNewestMatches(
+    index,
+    { ...criteria, freeOnly: true },
+    MAX_SAMPLED_COUNT + 1,
+  );
+  return giveaways.length;
+};
+
+export const countNewMatches = async (
+  index: ListingIndex,
+  criteria: SearchCriteria,
+  lastViewedAt: number,
+): Promise<number> => {
+  const matches = await sampleNewestMatches(
+    index,
+    criteria,
+    MAX_SAMPLED_COUNT + 1,
+  );
+  return matches.filter(({ createdAt }) => createdAt > lastViewedAt).length;
+};

@@ -1,0 +1,87 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  isQueryTooLong,
+  type SearchQuery,
+} from '../../../../domain/search/state/searchQuery';
+import { Notice } from '../../../components/common/Notice';
+import { Screen } from '../../../components/common/Screen';
+import { GUTTER } from '../../../theme/metrics';
+import { useResolvedSearch } from '../hooks/useResolvedSearch';
+import { useSearchState } from '../hooks/useSearchState';
+import { Completions } from './Completions';
+import { QueryChips } from './QueryChips';
+import { ResultList } from './ResultList';
+import { SearchBar } from './SearchBar';
+import { SearchStart } from './SearchStart';
+import { SearchToolbar } from './SearchToolbar';
+
+interface Props {
+  initialQuery: SearchQuery;
+}
+
+export const SearchView = ({ initialQuery }: Props): ReactNode => {
+  const { t } = useTranslation('search');
+  const { state, throttledState, dispatch } = useSearchState(initialQuery);
+  const search = useResolvedSearch(state);
+  const throttledSearch = useResolvedSearch(throttledState);
+  const { inputText, trigger, isSearchable } = search;
+  const deferredInputText = useDeferredValue(inputText);
+  const [isInitiallyEmpty] = useState(!isSearchable);
+  const areResultsStale = search.criteriaKey !== throttledSearch.criteriaKey;
+
+  const getInputProblem = (): string | null => {
+    if (isQueryTooLong(inputText)) {
+      return t('input.tooLong');
+    }
+    return trigger === 'submit' && !isSearchable ? t('input.noWords') : null;
+  };
+  const inputProblem = getInputProblem();
+
+  return (
+    <Screen
+      header={
+        <SearchBar
+          inputText={inputText}
+          autoFocus={isInitiallyEmpty}
+          dispatch={dispatch}
+        />
+      }
+    >
+      {inputProblem !== null && (
+        <Notice tone="warning" body={inputProblem} style={styles.notice} />
+      )}
+      <QueryChips query={search.resolvedQuery} dispatch={dispatch} />
+      {trigger === 'keystroke' && (
+        <Completions inputText={deferredInputText} dispatch={dispatch} />
+      )}
+      {isSearchable ? (
+        <>
+          <SearchToolbar search={search} dispatch={dispatch} />
+          <View
+            aria-hidden={areResultsStale}
+            style={[styles.results, areResultsStale && styles.staleResults]}
+          >
+            {throttledSearch.isSearchable && (
+              <ResultList
+                key={throttledSearch.criteriaKey}
+                search={throttledSearch}
+                dispatch={dispatch}
+              />
+            )}
+          </View>
+        </>
+      ) : (
+        <SearchStart dispatch={dispatch} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: GUTTER, marginTop: 6 },
+  results: { flex: 1 },
+  staleResults: { opacity: 0.25, pointerEvents: 'none' },
+});
