@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { loadAsync as loadFonts } from 'expo-font';
 import { browserLocalPersistence } from 'firebase/auth';
+import { StyleSheet, View } from 'react-native';
 
 import { App } from '../../src/App';
 import { createServices } from '../../src/createServices';
@@ -47,9 +48,9 @@ loadFonts({
 const INPUT_CSS = 'textarea { field-sizing: content }';
 
 registerRootComponent(() => (
-  <>
+  <View style={StyleSheet.absoluteFill}>
     <style>{INPUT_CSS}</style>
     <TrayPanel />
     <App services={services} />
-  </>
+  </View>
 ));
