@@ -12,14 +12,9 @@ import {
   type Party,
 } from '../../../src/domain/models/conversation';
 import { parseConversationId } from '../../../src/domain/models/ids';
+import type { ListingStatus } from '../../../src/domain/models/listing';
 import { parseDocument } from '../../../src/domain/models/storedDocument';
 import type { ServerContext } from '../serverContext';
-
-interface ListingFields {
-  listingTitle: string;
-  coverPhotoId: string | null;
-  closedAt: Timestamp | null;
-}
 
 const readParty = async (
   transaction: Transaction,
@@ -31,6 +26,9 @@ const readParty = async (
     transaction.get(conversationRef.firestore.collection('users').doc(userId)),
     transaction.get(conversationRef.collection('reads').doc(userId)),
   ]);
+  if (!user.exists || user.get('deleted')) {
+    return { id: userId, name: null, unreadCount: 0 };
+  }
   const unreadMessages = await transaction.get(
     conversationRef
       .collection('messages')
@@ -40,30 +38,24 @@ const readParty = async (
   );
   return {
     id: userId,
-    name: user.exists && !user.get('deleted') ? user.get('displayName') : null,
+    name: user.get('displayName'),
     unreadCount: unreadMessages.data().count,
   };
 };
 
-const deriveListingFields = (
+const getListingStatus = (listing: DocumentSnapshot): ListingStatus =>
+  listing.get('status') ?? 'deleted';
+
+const deriveClosedAt = (
   listing: DocumentSnapshot,
-  conversation: DocumentSnapshot,
+  parties: Party[],
   now: number,
-): ListingFields => {
-  const isDeleted = !listing.exists || listing.get('status') === 'deleted';
-  const isClosed = isDeleted || listing.get('status') === 'sold';
-  // Deleting a sold listing does not restart the retention period.
-  const closedAt =
-    conversation.get('closedAt') ??
-    listing.get('updatedAt') ??
-    Timestamp.fromMillis(now);
-  return {
-    // A deleted listing may have lost its content, and its photo files are removed.
-    listingTitle:
-      listing.get('title') || conversation.get('listingTitle') || '',
-    coverPhotoId: isDeleted ? null : listing.get('photoIds')[0],
-    closedAt: isClosed ? closedAt : null,
-  };
+): Timestamp | null => {
+  if (['sold', 'deleted'].includes(getListingStatus(listing))) {
+    return listing.get('updatedAt') ?? Timestamp.fromMillis(now);
+  }
+  const hasDeletedParty = parties.some(party => party.name === null);
+  return hasDeletedParty ? Timestamp.fromMillis(now) : null;
 };
 
 /**
@@ -113,7 +105,12 @@ export const syncConversation = (
       participantIds: [buyerId, sellerId],
       buyerName: buyer.name,
       sellerName: seller.name,
-      ...deriveListingFields(listing, stored, getNow()),
+      // A deleted listing may have lost its title, and its photo files are removed.
+      listingTitle: listing.get('title') || stored.get('listingTitle') || '',
+      coverPhotoId:
+        getListingStatus(listing) === 'deleted'
+          ? null
+          : listing.get('photoIds')[0],
       lastMessage: {
         id: lastMessage.id,
         senderId: lastMessage.get('senderId'),
@@ -127,6 +124,10 @@ export const syncConversation = (
         .filter(party => party.unreadCount > 0)
         .map(party => party.id),
       createdAt,
+      // Deleting a sold listing does not restart the retention period.
+      closedAt:
+        stored.get('closedAt') ??
+        deriveClosedAt(listing, [buyer, seller], getNow()),
     };
     transaction.set(conversationRef, fields);
     return parseDocument(conversationSchema, {
