@@ -28,6 +28,8 @@ describe('findSimilarListings', () => {
     ['Škoda Octavia 1.9 TDI', 'Octavia combi'],
     ['3-izbový byt v centre', 'Slnečný byt'],
     ['Kryt na iPhone 13', 'Silikónový kryt'],
+    ['Slúchadlá Sony WH-1000', 'Bezdrôtové slúchadlá JBL'],
+    ['stolicka Markus', 'Kancelárska stolička Antares'],
     ['BMW 320', 'BMW 320 Touring'],
   ])('"%s" is like "%s"', async (title, otherTitle) => {
     expect(await findSimilarTitles(title, [otherTitle])).toEqual([otherTitle]);
@@ -41,6 +43,8 @@ describe('findSimilarListings', () => {
     ['Detský kočík', 'Detská postieľka'],
     ['detsky kocik', 'detsky bicykel'],
     ['Drevený stôl IKEA', 'Drevená skriňa IKEA'],
+    ['Červené lodičky, veľ. 38', 'Pánske tričká, veľ. L'],
+    ['elektricka gitara', 'elektricka kolobezka'],
     ['Samsung Galaxy S21', 'Samsung televízor'],
     ['Škoda Octavia', 'Disky Škoda Octavia'],
     ['3-izbový byt', 'Prenájom 3-izbového bytu'],

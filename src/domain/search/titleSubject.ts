@@ -23,7 +23,7 @@ const MODIFIERS = `nový starý malý veľký pekný krásny čierny biely sivý
   horský cestný mestský zimný letný herný kožený jedálenský kuchynský
   kancelársky konferenčný záhradný manželský nočný funkčný zachovalý použitý
   nepoužitý originál retro top super lacno súrne úplne takmer stav sada set pár
-  kus ks veľkosť gb tb cm mm kg kw mini max pro plus new used old`;
+  kus ks veľkosť veľ gb tb cm mm kg kw mini max pro plus new used old`;
 
 /** Makers of several kinds of thing. */
 const BRANDS = `apple samsung sony lg xiaomi huawei lenovo asus acer dell hp
@@ -38,8 +38,11 @@ const ACCESSORIES = `kryt obal puzdro sklo fólia nabíjačka kábel adaptér dr
 /** These count after the subject too: "byt na prenájom", "Fabia na diely". */
 const OFFER_TYPES = 'prenájom prenajmem diely';
 
-const ACCENTED_ADJECTIVE = /[ýáé]$/;
-const FOLDED_ADJECTIVE = /^.{3,}(?:(?:ov|ick|eln|[vrsd]en)[yae]|aci[ae]?)$/;
+/** A bare "-á" also ends plural nouns: "tričká", "slúchadlá". */
+const ACCENTED_ADJECTIVE = /(?:[ýé]|(?:[nv]|[cs]k)á)$/;
+/** A bare "-icka" also ends diminutives: "stolička", "lodičky". */
+const FOLDED_ADJECTIVE =
+  /^.{3,}(?:(?:ov|eln|[vrsd]en|(?:tr|[ae]t|on|as)ick)[yae]|aci[ae]?)$/;
 const NOUN_STEM = /^[a-z]{2,}$/;
 
 const buildStemSet = (words: string): Set<string> =>
