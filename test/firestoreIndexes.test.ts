@@ -19,16 +19,40 @@ const parseShape = shape => {
 
 // Add a row for each new query. The search planner's are enumerated beside it.
 test.each([
-  ['listings', 'sellerId ==, createdAt desc'],
-  ['listings', 'sellerId ==, status ==, createdAt desc'],
-  ['listings', 'sellerId ==, status in, createdAt desc'],
+  ['listings', 'sellerId =='],
+  ['listings', 'sellerId ==, createdAt >, createdAt desc'],
+  ['listings', 'sellerId ==, status in, createdAt desc, __name__ desc'],
+  ['listings', 'status ==, updatedAt desc'],
   ['listings', 'search.version <'],
-  ['conversations', 'participantIds array-contains, lastMessageAt desc'],
-  ['conversations', 'buyerId ==, createdAt desc'],
+  ['photos', 'listingId =='],
+  ['conversations', 'participantIds array-contains'],
+  [
+    'conversations',
+    'participantIds array-contains, lastMessageAt desc, __name__ desc',
+  ],
+  ['conversations', 'unreadUserIds array-contains'],
+  ['conversations', 'buyerId ==, createdAt >, createdAt desc'],
+  ['conversations', 'listingId =='],
+  ['conversations', 'closedAt <='],
   ['messages', 'senderId ==, sentAt >'],
+  ['messages', 'sentAt asc'],
+  ['messages', 'sentAt desc, __name__ desc'],
+  ['messages', 'photo.id asc'],
   ['reports', 'state ==, createdAt asc'],
+  ['reports', 'listingId =='],
+  ['reports', 'reporterId =='],
+  ['charityRounds', 'month desc'],
+  ['charityRounds', 'month <=, month desc'],
+  ['charityRounds', 'state !='],
+  ['votes', 'roundId ==, causeId =='],
 ])('%s (%s) has an index', (collection, shape) => {
   expect(isQueryIndexed(collection, parseShape(shape))).toBe(true);
+});
+
+test('the messages collection group (senderId ==) has an index', () => {
+  expect(
+    isQueryIndexed('messages', parseShape('senderId =='), 'COLLECTION_GROUP'),
+  ).toBe(true);
 });
 
 describe('the checks reject', () => {
