@@ -1,8 +1,20 @@
 import type { Message } from '../../../src/domain/models/conversation';
+import { LIMITS } from '../../../src/domain/models/limits';
+import {
+  type CreationLimit,
+  enforceCreationLimit,
+} from '../enforceCreationLimit';
 import type { ServerContext } from '../serverContext';
-import { enforceConversationLimit } from './enforceConversationLimit';
 import { sendMessagePushes } from './sendMessagePushes';
 import { syncConversation } from './syncConversation';
+
+const CONVERSATION_LIMIT: CreationLimit = {
+  collectionName: 'conversations',
+  creatorField: 'buyerId',
+  pauseField: 'conversationsPausedUntil',
+  maxCount: LIMITS.newConversationsPerHour,
+  windowMs: 60 * 60 * 1000,
+};
 
 export const processMessage = async (
   context: ServerContext,
@@ -15,7 +27,11 @@ export const processMessage = async (
   }
   const isFirstMessage = message.sentAt === conversation.createdAt;
   if (isFirstMessage) {
-    await enforceConversationLimit(context, conversation.buyerId);
+    await enforceCreationLimit(
+      context,
+      conversation.buyerId,
+      CONVERSATION_LIMIT,
+    );
   }
   await sendMessagePushes(context, conversation, message);
 };

@@ -24,3 +24,6 @@ export const saveMessageDraft = (
   }
   messageDraftStore.setState(drafts, true);
 };
+
+export const hasMessageDrafts = (): boolean =>
+  Object.values(messageDraftStore.getState()).some(text => text.trim() !== '');
