@@ -1,3 +1,9 @@
+import {
+  getMonth,
+  getMonthEnd,
+  shiftMonth,
+} from '../../src/domain/charity/months';
+import { buildVoteId } from '../../src/domain/models/charity';
 import type { SeedDocument } from './seedDocument';
 
 const CAUSES = {
@@ -75,25 +81,6 @@ const ROUNDS: Round[] = [
   },
 ];
 
-const TIME_ZONE = 'Europe/Bratislava';
-
-const getMonth = (time: number): string =>
-  new Date(time).toLocaleDateString('sv', { timeZone: TIME_ZONE }).slice(0, 7);
-
-const shiftMonth = (month: string, monthOffset: number): string => {
-  const date = new Date(`${month}-01T00:00:00Z`);
-  date.setUTCMonth(date.getUTCMonth() + monthOffset);
-  return date.toISOString().slice(0, 7);
-};
-
-const getMonthEnd = (month: string): number => {
-  const date = new Date(`${shiftMonth(month, 1)}-01T00:00:00Z`);
-  const offsetHours = Number(
-    date.toLocaleString('sv', { timeZone: TIME_ZONE, hour: 'numeric' }),
-  );
-  return date.setUTCHours(-offsetHours);
-};
-
 const buildRoundDocuments = (
   { monthOffset, amountCents, ballot }: Round,
   now: number,
@@ -113,7 +100,7 @@ const buildRoundDocuments = (
   const updatedAt = new Date(Math.min(now, closesAt - 1));
   const votes = ballot.flatMap(({ causeId, voterIds }) =>
     voterIds.map(userId => ({
-      path: `votes/${month}_${userId}`,
+      path: `votes/${buildVoteId(month, userId)}`,
       fields: { roundId: month, userId, causeId, updatedAt },
     })),
   );

@@ -33,6 +33,7 @@ const eraseListing = async (
     lng: 0,
     search: FieldValue.delete(),
     hiddenReason: FieldValue.delete(),
+    updatedAt: FieldValue.serverTimestamp(),
   });
   await processDocuments(
     db.collection('photos').where('listingId', '==', listing.id),

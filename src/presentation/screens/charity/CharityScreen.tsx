@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getRoundState } from '../../../domain/charity/rounds';
 import type { CharityRound } from '../../../domain/models/charity';
+import { CardColumn } from '../../components/common/CardColumn';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
@@ -11,7 +12,6 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Typography } from '../../components/common/Typography';
 import { RowsSkeleton } from '../../components/skeletons/RowsSkeleton';
 import { useCharityRounds } from '../../hooks/useCharityRounds';
-import { GUTTER } from '../../theme/metrics';
 import { ClosedRoundCard } from './components/ClosedRoundCard';
 import { OpenRound } from './components/OpenRound';
 import { PledgeCard } from './components/PledgeCard';
@@ -58,7 +58,7 @@ export const CharityScreen = (): ReactNode => {
       header={<ScreenHeader title={t('title')} />}
       background="groupedPage"
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <CardColumn>
         <PledgeCard />
         {rounds && !error ? (
           <RoundSections rounds={rounds} />
@@ -69,12 +69,11 @@ export const CharityScreen = (): ReactNode => {
             skeleton={<RowsSkeleton />}
           />
         )}
-      </ScrollView>
+      </CardColumn>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { gap: 24, padding: GUTTER, paddingTop: 8 },
   closedRounds: { gap: 12 },
 });

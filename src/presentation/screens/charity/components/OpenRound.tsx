@@ -22,7 +22,7 @@ export const OpenRound = ({ round }: { round: CharityRound }): ReactNode => {
   const title = formatMonth(round.month);
 
   return (
-    <View style={styles.stack}>
+    <View style={styles.round}>
       <View>
         <Typography variant="title" role="heading">
           {title}
@@ -43,7 +43,7 @@ export const OpenRound = ({ round }: { round: CharityRound }): ReactNode => {
           ]}
         />
       )}
-      <View role="radiogroup" aria-label={title} style={styles.stack}>
+      <View role="radiogroup" aria-label={title} style={styles.causes}>
         {round.causes.map(cause => (
           <CauseOption
             key={cause.id}
@@ -60,4 +60,7 @@ export const OpenRound = ({ round }: { round: CharityRound }): ReactNode => {
   );
 };
 
-const styles = StyleSheet.create({ stack: { gap: 12 } });
+const styles = StyleSheet.create({
+  round: { gap: 12, marginVertical: 10 },
+  causes: { gap: 12 },
+});

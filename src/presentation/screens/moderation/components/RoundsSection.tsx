@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   findMonthWithoutRound,
@@ -10,15 +9,15 @@ import {
 } from '../../../../domain/charity/rounds';
 import type { CharityRound } from '../../../../domain/models/charity';
 import { Button } from '../../../components/common/Button';
+import { CardColumn } from '../../../components/common/CardColumn';
 import { ListRow } from '../../../components/common/ListRow';
 import { LoadingState } from '../../../components/common/LoadingState';
+import { MenuCard } from '../../../components/common/MenuCard';
 import { Notice } from '../../../components/common/Notice';
-import { SectionCard } from '../../../components/common/SectionCard';
 import { RowsSkeleton } from '../../../components/skeletons/RowsSkeleton';
 import { useCharityRounds } from '../../../hooks/useCharityRounds';
 import { formatEuros } from '../../../i18n/formatListing';
 import { formatMonth } from '../../../i18n/formatMonth';
-import { GUTTER } from '../../../theme/metrics';
 
 export const RoundsSection = (): ReactNode => {
   const { t } = useTranslation('charity');
@@ -47,7 +46,7 @@ export const RoundsSection = (): ReactNode => {
   };
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <CardColumn>
       {nextMonth !== undefined && (
         <Button
           label={t('editor.addRound')}
@@ -56,7 +55,7 @@ export const RoundsSection = (): ReactNode => {
         />
       )}
       {rounds.length > 0 && (
-        <SectionCard>
+        <MenuCard>
           {rounds.map(round => (
             <ListRow
               key={round.month}
@@ -65,11 +64,9 @@ export const RoundsSection = (): ReactNode => {
               onPress={() => openEditor(round.month)}
             />
           ))}
-        </SectionCard>
+        </MenuCard>
       )}
       <Notice tone="tip" body={t('editor.carryOver')} />
-    </ScrollView>
+    </CardColumn>
   );
 };
-
-const styles = StyleSheet.create({ content: { gap: 12, padding: GUTTER } });

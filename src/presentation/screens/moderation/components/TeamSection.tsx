@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
+import { CardColumn } from '../../../components/common/CardColumn';
 import { SectionCard } from '../../../components/common/SectionCard';
 import { Typography } from '../../../components/common/Typography';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { GUTTER } from '../../../theme/metrics';
 import { useRoleForm } from '../hooks/useRoleForm';
 
 export const TeamSection = (): ReactNode => {
@@ -16,10 +16,7 @@ export const TeamSection = (): ReactNode => {
   const { control, pendingRequest, submitRole } = useRoleForm();
   const isDisabled = !isOnline || pendingRequest !== null;
   return (
-    <ScrollView
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-    >
+    <CardColumn>
       <SectionCard title={t('team.title')}>
         <Typography variant="note" color="textSecondary">
           {t('team.body')}
@@ -48,11 +45,10 @@ export const TeamSection = (): ReactNode => {
           onPress={() => submitRole(false)}
         />
       </SectionCard>
-    </ScrollView>
+    </CardColumn>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { padding: GUTTER },
   field: { marginVertical: 8 },
 });

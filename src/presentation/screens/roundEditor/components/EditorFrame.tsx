@@ -2,10 +2,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getFailure } from '../../../../domain/models/errors';
 import { Button } from '../../../components/common/Button';
+import { CardColumn } from '../../../components/common/CardColumn';
 import { Notice } from '../../../components/common/Notice';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatError } from '../../../i18n/formatFailure';
@@ -55,12 +56,7 @@ export const EditorFrame = ({
 
   return (
     <>
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </ScrollView>
+      <CardColumn>{children}</CardColumn>
       <View style={styles.footer}>
         {error && (
           <Notice
@@ -84,7 +80,6 @@ export const EditorFrame = ({
 };
 
 const useStyles = createStylesHook(colors => ({
-  content: { gap: 12, padding: GUTTER, paddingTop: 8 },
   footer: {
     gap: 8,
     paddingHorizontal: GUTTER,
