@@ -47,9 +47,15 @@ loadFonts({
 // On a phone, a multiline input grows with its text.
 const INPUT_CSS = 'textarea { field-sizing: content }';
 
+// On a phone, a covered screen keeps its layout. With `display: none`, FlashList
+// would measure its rows as empty and lose the scroll position.
+const COVERED_SCREEN_CSS =
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
+
 registerRootComponent(() => (
   <View style={StyleSheet.absoluteFill}>
     <style>{INPUT_CSS}</style>
+    <style>{COVERED_SCREEN_CSS}</style>
     <TrayPanel />
     <App services={services} />
   </View>
