@@ -55,6 +55,7 @@ export const HeaderCard = ({
   const { title, priceCents, condition, category } = content;
   return (
     <SectionCard>
+      {badge && <Badge {...badge} style={styles.badge} />}
       <View style={styles.priceRow}>
         <View style={[styles.price, priceCents === null && styles.freePrice]}>
           {priceCents !== null && <Gradient name="price" />}
@@ -62,7 +63,6 @@ export const HeaderCard = ({
             {formatPrice(priceCents)}
           </Typography>
         </View>
-        {badge && <Badge {...badge} />}
         {condition && (
           <View style={styles.condition}>
             <Typography variant="chip">
@@ -93,6 +93,8 @@ export const HeaderCard = ({
 };
 
 const useStyles = createStylesHook(colors => ({
+  // Over the photo, so that a badge that comes and goes does not shift the layout.
+  badge: { position: 'absolute', left: 0, top: -36 },
   priceRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

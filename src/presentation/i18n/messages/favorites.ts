@@ -28,7 +28,7 @@ export const favorites = {
     },
     empty: {
       title: 'Zatiaľ žiadne obľúbené',
-      body: 'Ťuknite na srdiečko pri inzeráte a nájdete ho tu.',
+      body: 'Ťuknite na srdiečko pri inzeráte a uložíme vám ho sem na neskôr.',
       action: 'Prezrieť inzeráty',
     },
   },

@@ -105,8 +105,7 @@ export const listing = {
     },
     mine: {
       title: 'Moje inzeráty',
-      manage: 'Spravovať',
-      manageListing: 'Spravovať: {{title}}',
+      manage: 'Spravovať: {{title}}',
       emptyTitle: 'Zatiaľ nemáte žiadny inzerát',
       emptyBody: 'Stačí fotka a pár viet. Je to zadarmo.',
       emptyAction: 'Pridať inzerát',
@@ -220,8 +219,7 @@ export const listing = {
     },
     mine: {
       title: 'My listings',
-      manage: 'Manage',
-      manageListing: 'Manage: {{title}}',
+      manage: 'Manage: {{title}}',
       emptyTitle: 'You have no listings yet',
       emptyBody: 'A photo and a few sentences are enough. It is free.',
       emptyAction: 'Post a listing',

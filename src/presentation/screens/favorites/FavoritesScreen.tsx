@@ -10,6 +10,7 @@ import { Typography } from '../../components/common/Typography';
 import { CardGrid, type CardGridRef } from '../../components/listings/CardGrid';
 import { GridSkeleton } from '../../components/skeletons/GridSkeleton';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useUserId } from '../../store/sessionStore';
 import { FavoriteCard } from './components/FavoriteCard';
 import { FavoritesNotices } from './components/FavoritesNotices';
 import { type FavoriteItem, useFavoriteItems } from './hooks/useFavoriteItems';
@@ -17,17 +18,19 @@ import {
   restartFavoritesListener,
   useFavoritesListenerStore,
 } from './hooks/useFavoritesSync';
+import { useLastFocusedValue } from './hooks/useLastFocusedValue';
 
 const renderCard = ({ id, savedPriceCents }: FavoriteItem): ReactElement => (
   <FavoriteCard listingId={id} savedPriceCents={savedPriceCents} />
 );
 
-export const FavoritesScreen = ({
+const FavoritesOfUser = ({
   navigation,
 }: TabScreenProps<'Favorites'>): ReactNode => {
   const { t } = useTranslation('favorites');
   const gridRef = useRef<CardGridRef<FavoriteItem>>(null);
-  const { items, isLoaded } = useFavoriteItems();
+  // A heart pressed on another screen must not shift these cards and restart their listeners.
+  const { items, isLoaded } = useLastFocusedValue(useFavoriteItems());
   const syncError = useFavoritesListenerStore(state => state.error);
   const sections = useMemo(() => [{ items }], [items]);
   useScrollToTop(gridRef);
@@ -74,4 +77,12 @@ export const FavoritesScreen = ({
       />
     </Screen>
   );
+};
+
+/** The key discards the cards that an unfocused tab would keep after a sign-out. */
+export const FavoritesScreen = (
+  props: TabScreenProps<'Favorites'>,
+): ReactNode => {
+  const userId = useUserId();
+  return <FavoritesOfUser key={userId} {...props} />;
 };

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListing } from '../../hooks/useListing';
 import type { ScreenProps } from '../../navigation/routes';
 import { DetailSkeleton } from './components/DetailSkeleton';
@@ -15,6 +16,7 @@ export const ListingDetailScreen = ({
   route,
 }: ScreenProps<'ListingDetail'>): ReactNode => {
   const { t } = useTranslation('listing');
+  const isOnline = useIsOnline();
   const { listing, isUnavailable, outboxEntries, error, retry } = useListing(
     route.params.listingId,
   );
@@ -30,13 +32,14 @@ export const ListingDetailScreen = ({
   }
 
   const messageKey = isUnavailable ? 'unavailable' : 'deleted';
+  const isDeletionQueued = !isOnline && outboxEntries.length > 0;
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       {isGone ? (
         <EmptyState
           icon="tag-off-outline"
           title={t(`${messageKey}.title`)}
-          body={t(`${messageKey}.body`)}
+          body={t(isDeletionQueued ? 'status.pending' : `${messageKey}.body`)}
           action={{
             label: t('unavailable.action'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),

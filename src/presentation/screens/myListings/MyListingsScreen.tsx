@@ -6,7 +6,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUserId } from '../../store/sessionStore';
-import { OwnListingsGrid } from './components/OwnListingsGrid';
+import { OwnListingsList } from './components/OwnListingsList';
 
 export const MyListingsScreen = ({
   navigation,
@@ -26,7 +26,7 @@ export const MyListingsScreen = ({
           }}
         />
       ) : (
-        <OwnListingsGrid userId={userId} />
+        <OwnListingsList userId={userId} />
       )}
     </Screen>
   );

@@ -30,17 +30,17 @@ export const useFavoriteItems = (): FavoriteItems => {
   const entries = useOutboxEntries(
     ({ operation }) => operation.kind === 'changeFavorites',
   );
-  const items = useMemo(() => {
+  return useMemo(() => {
     const favorites = entries
       .map(entry => entry.operation)
       .reduce(applyFavoriteOperation, {
         ...guestFavorites,
         ...selectAccountFavorites(account, userId),
       });
-    return listNewestFirst(favorites).map(([id, { priceCents }]) => ({
+    const items = listNewestFirst(favorites).map(([id, { priceCents }]) => ({
       id,
       savedPriceCents: priceCents,
     }));
+    return { items, isLoaded: userId === null || account.userId === userId };
   }, [guestFavorites, account, entries, userId]);
-  return { items, isLoaded: userId === null || account.userId === userId };
 };

@@ -46,13 +46,20 @@ export const ListingDetail = ({ listing, outboxEntries }: Props): ReactNode => {
   });
   const { photoIds } = listing;
   const isOnOffer = isPublicStatus(listing.status);
+  const isUnpublished = outboxEntries.some(
+    ({ operation }) => operation.kind === 'publishListing',
+  );
   // A failed write blocks the listing's queue; its notice has the only useful actions.
   const hasFailedWrite = outboxEntries.some(entry => entry.failure);
 
   return (
     <Screen>
       <View style={styles.page}>
-        <TopBar listing={listing} scrollOffset={scrollOffset} />
+        <TopBar
+          listing={listing}
+          canShare={isOnOffer && !isUnpublished}
+          scrollOffset={scrollOffset}
+        />
         <Animated.ScrollView onScroll={trackScrollOffset}>
           <PhotoCarousel
             // An edit may remove the page that the pager shows.

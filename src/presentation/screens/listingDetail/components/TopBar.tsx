@@ -8,10 +8,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
-import {
-  isPublicStatus,
-  type Listing,
-} from '../../../../domain/models/listing';
+import type { Listing } from '../../../../domain/models/listing';
 import { IconButton } from '../../../components/common/IconButton';
 import { HeartButton } from '../../../components/listings/HeartButton';
 import { useServices } from '../../../context/ServicesContext';
@@ -23,6 +20,7 @@ import { createStylesHook } from '../../../theme/useTheme';
 
 interface Props {
   listing: Listing;
+  canShare: boolean;
   scrollOffset: SharedValue<number>;
 }
 
@@ -32,7 +30,11 @@ const FADE_OFFSETS = [90, 180];
 const formatShareText = ({ id, title, priceCents, town }: Listing): string =>
   `${title} · ${formatPrice(priceCents)} · ${town}\n${LINK_PREFIX}listing/${id}`;
 
-export const TopBar = ({ listing, scrollOffset }: Props): ReactNode => {
+export const TopBar = ({
+  listing,
+  canShare,
+  scrollOffset,
+}: Props): ReactNode => {
   const { t } = useTranslation(['listing', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
@@ -52,7 +54,7 @@ export const TopBar = ({ listing, scrollOffset }: Props): ReactNode => {
         onPress={navigation.goBack}
         style={styles.back}
       />
-      {isPublicStatus(listing.status) && (
+      {canShare && (
         <IconButton
           icon="share-variant-outline"
           label={t('share')}

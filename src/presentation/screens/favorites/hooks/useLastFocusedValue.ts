@@ -1,0 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+/** Returns `value` as it was when the screen last had focus. `value` must be memoized. */
+export const useLastFocusedValue = <Value>(value: Value): Value => {
+  const isFocused = useIsFocused();
+  const [focusedValue, setFocusedValue] = useState(value);
+  if (isFocused && focusedValue !== value) {
+    setFocusedValue(value);
+  }
+  return focusedValue;
+};
