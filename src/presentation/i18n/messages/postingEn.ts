@@ -31,7 +31,7 @@ export const postingEn = {
     moveLater: 'Move later',
     emptyHint: 'Add 1 to {{maxPhotoCount}} photos. The first is the cover.',
     reorderHint:
-      '{{photoCount}} of {{maxPhotoCount}} · To reorder, tap a photo, or hold and drag it.',
+      '{{photoCount}} of {{maxPhotoCount}} · Hold and drag a photo to move it.',
     required: 'Add at least one photo.',
     preparing: 'Preparing photos…',
     uploading: 'Uploading photo {{number}}',

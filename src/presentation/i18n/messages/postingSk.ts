@@ -31,7 +31,7 @@ export const postingSk = {
     moveLater: 'Posunúť dozadu',
     emptyHint: 'Pridajte 1 až {{maxPhotoCount}} fotiek. Prvá bude titulná.',
     reorderHint:
-      '{{photoCount}} z {{maxPhotoCount}} · Poradie zmeníte ťuknutím alebo podržaním a potiahnutím.',
+      '{{photoCount}} z {{maxPhotoCount}} · Fotku presuniete podržaním a potiahnutím.',
     required: 'Pridajte aspoň jednu fotku.',
     preparing: 'Pripravujeme fotky…',
     uploading: 'Nahráva sa fotka {{number}}',

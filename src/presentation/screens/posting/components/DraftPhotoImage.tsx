@@ -7,10 +7,14 @@ import {
   PhotoImage,
 } from '../../../components/common/PhotoImage';
 
-/** Fills its parent. */
+/** Fills its parent, which receives the touches. */
 export const DraftPhotoImage = ({ photo }: { photo: DraftPhoto }): ReactNode =>
   isNewPhoto(photo) ? (
-    <LocalPhotoImage localId={photo.localId} style={StyleSheet.absoluteFill} />
+    <LocalPhotoImage localId={photo.localId} style={styles.image} />
   ) : (
-    <PhotoImage photoId={photo.photoId} style={StyleSheet.absoluteFill} />
+    <PhotoImage photoId={photo.photoId} style={styles.image} />
   );
+
+const styles = StyleSheet.create({
+  image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

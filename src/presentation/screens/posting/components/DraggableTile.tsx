@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A shorter touch scrolls the page. */
-const HOLD_DURATION_MS = 250;
+export const HOLD_DURATION_MS = 350;
 
 export const DraggableTile = ({
   frame,

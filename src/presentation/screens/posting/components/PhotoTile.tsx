@@ -9,6 +9,7 @@ import { SpringPressable } from '../../../components/common/SpringPressable';
 import { MIN_TARGET_SIZE, RADIUS } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/useTheme';
 import { DraftPhotoImage } from './DraftPhotoImage';
+import { HOLD_DURATION_MS } from './DraggableTile';
 import { UploadOverlay } from './UploadOverlay';
 
 interface Props {
@@ -17,6 +18,9 @@ interface Props {
   onPress(): void;
   onRemove(): void;
 }
+
+/** A touch stops counting as a press just before it starts a drag. */
+const MAX_PRESS_DURATION_MS = HOLD_DURATION_MS - 60;
 
 export const PhotoTile = ({
   photo,
@@ -35,6 +39,8 @@ export const PhotoTile = ({
           isCover ? t('photos.coverName') : t('photos.name', { number })
         }
         onPress={onPress}
+        onLongPress={() => {}}
+        delayLongPress={MAX_PRESS_DURATION_MS}
         style={styles.photo}
       >
         <DraftPhotoImage photo={photo} />

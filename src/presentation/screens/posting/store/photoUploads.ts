@@ -5,7 +5,11 @@ import { uploadPhoto } from '../../../../domain/photos/uploadPhoto';
 import type { MediaStore } from '../../../../domain/ports/MediaStore';
 import type { PhotoFileStore } from '../../../../domain/ports/photoPorts';
 import type { Unsubscribe } from '../../../../domain/ports/subscription';
-import { getPhotoKey, isNewPhoto } from '../../../../domain/posting/draft';
+import {
+  getPhotoKey,
+  isNewPhoto,
+  listLocalIds,
+} from '../../../../domain/posting/draft';
 import { updateDraft, useDraftStore } from './draftStore';
 
 export type Upload =
@@ -117,4 +121,18 @@ export const startPhotoUploads = (
       .filter(localId => !isRunning(localId))
       .forEach(retryUpload);
   };
+};
+
+/** Call it before sign-out, which erases the only record of these uploads. It never rejects. */
+export const removeDraftUploads = async (
+  mediaStore: MediaStore | null,
+  ownerId: string,
+): Promise<void> => {
+  const { drafts, unusedLocalIds } = useDraftStore.getState();
+  const draftLocalIds = drafts.flatMap(({ photos }) => listLocalIds(photos));
+  await Promise.allSettled(
+    [...draftLocalIds, ...unusedLocalIds].map(localId =>
+      mediaStore?.remove(buildPhotoId(ownerId, localId)),
+    ),
+  );
 };
