@@ -5,7 +5,17 @@ import {
   signIn,
   submitSignIn,
 } from './support/actions';
-import { expect, test } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
+
+const ROUND_ID = getMonth(Date.now());
+
+const test = baseTest.extend({
+  voter: async ({ backend }, provide) => {
+    const voter = await backend.createMember();
+    await provide(voter);
+    await backend.db.doc(`votes/${ROUND_ID}_${voter.userId}`).delete();
+  },
+});
 
 // These tests vote in the one open round, so they run in order.
 test.describe.configure({ mode: 'default' });
@@ -22,7 +32,7 @@ const getCause = (page, causeId) =>
 const countVotes = async (backend, causeId) => {
   const votes = await backend.db
     .collection('votes')
-    .where('roundId', '==', getMonth(Date.now()))
+    .where('roundId', '==', ROUND_ID)
     .where('causeId', '==', causeId)
     .get();
   return votes.size;
@@ -36,10 +46,11 @@ const expectVoteCount = (page, causeId, expectedCount) =>
 test('check 10: a vote changed from X to Y counts once, for Y', async ({
   page,
   backend,
+  voter,
 }) => {
   const initialShelterCount = await countVotes(backend, 'animalShelters');
   const initialTreeCount = await countVotes(backend, 'treePlanting');
-  await signIn(page, await backend.createMember());
+  await signIn(page, voter);
   await page.goto('/charity');
 
   await getCause(page, 'animalShelters').click();
@@ -51,11 +62,15 @@ test('check 10: a vote changed from X to Y counts once, for Y', async ({
   await expect(getCause(page, 'treePlanting')).toBeChecked();
 });
 
-test("a guest's vote is cast after signing in", async ({ page, backend }) => {
+test("a guest's vote is cast after signing in", async ({
+  page,
+  backend,
+  voter,
+}) => {
   const initialCount = await countVotes(backend, 'treePlanting');
   await page.goto('/charity');
   await getCause(page, 'treePlanting').click();
-  await submitSignIn(page, await backend.createMember());
+  await submitSignIn(page, voter);
   await expectVoteCount(page, 'treePlanting', initialCount + 1);
   await expect(getCause(page, 'treePlanting')).toBeChecked();
 });

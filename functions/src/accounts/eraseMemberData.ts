@@ -6,6 +6,7 @@ import {
 
 import { getMonth } from '../../../src/domain/charity/months';
 import { buildVoteId } from '../../../src/domain/models/charity';
+import { syncUserConversations } from '../chat/syncConversation';
 import type { ServerContext } from '../serverContext';
 
 const processDocuments = async (
@@ -41,28 +42,6 @@ const eraseListing = async (
   );
 };
 
-const anonymizeConversation = (
-  { db, getNow }: ServerContext,
-  { ref }: QueryDocumentSnapshot,
-  userId: string,
-): Promise<void> =>
-  db.runTransaction(async transaction => {
-    const conversation = await transaction.get(ref);
-    if (!conversation.exists) {
-      return;
-    }
-    transaction.update(ref, {
-      ...(conversation.get('sellerId') === userId
-        ? { sellerName: null, coverPhotoId: null }
-        : { buyerName: null }),
-      ...(conversation.get('lastMessage.senderId') === userId && {
-        'lastMessage.hasPhoto': false,
-      }),
-      closedAt: conversation.get('closedAt') ?? new Date(getNow()),
-    });
-    transaction.delete(ref.collection('reads').doc(userId));
-  });
-
 /** Removes what Firestore holds about a member, except the text of messages. Idempotent. */
 export const eraseMemberData = async (
   context: ServerContext,
@@ -89,8 +68,10 @@ export const eraseMemberData = async (
     db
       .collection('conversations')
       .where('participantIds', 'array-contains', userId),
-    conversation => anonymizeConversation(context, conversation, userId),
+    conversation => conversation.ref.collection('reads').doc(userId).delete(),
   );
+  // Closes the conversations and drops their copies of the name and the photos.
+  await syncUserConversations(context, userId);
   await processDocuments(
     db.collection('reports').where('reporterId', '==', userId),
     report => report.ref.update({ note: '' }),

@@ -108,7 +108,7 @@ describe.each([
     expect(docs.map(message => message.get('text'))).toEqual(['Dobrý deň']);
   });
 
-  it('clears the badge of the anonymized conversation', async () => {
+  it('clears the badge of the closed, anonymized conversation', async () => {
     const { lastMessageAt } = await readConversation();
     await conversationRef
       .collection('reads')
@@ -118,6 +118,7 @@ describe.each([
       expect(await readConversation()).toMatchObject({
         unreadUserIds: [],
         [`${deletedRole}Name`]: null,
+        closedAt: expect.anything(),
       }),
     );
   });

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/common/Chip';
 import { GUTTER } from '../../theme/metrics';
@@ -24,16 +24,23 @@ export const ModerationScreen = (): ReactNode => {
   >(SECTIONS[0]);
   return (
     <RestrictedScreen title={t('title')}>
-      <View role="radiogroup" aria-label={t('title')} style={styles.chips}>
-        {SECTIONS.map(section => (
-          <Chip
-            key={section.name}
-            role="radio"
-            label={t(`sections.${section.name}`)}
-            isSelected={section === selectedSection}
-            onPress={() => setSelectedSection(section)}
-          />
-        ))}
+      <View role="radiogroup" aria-label={t('title')}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          {SECTIONS.map(section => (
+            <Chip
+              key={section.name}
+              role="radio"
+              label={t(`sections.${section.name}`)}
+              isSelected={section === selectedSection}
+              onPress={() => setSelectedSection(section)}
+            />
+          ))}
+        </ScrollView>
       </View>
       <selectedSection.Content />
     </RestrictedScreen>
@@ -41,10 +48,5 @@ export const ModerationScreen = (): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    paddingHorizontal: GUTTER,
-  },
+  chips: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: 4 },
 });

@@ -28,6 +28,6 @@ export const CardList = <Item extends { id: string }>({
 );
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: 10 },
+  content: { paddingTop: 2, paddingBottom: 10 },
   cell: { paddingHorizontal: GUTTER, paddingVertical: 6 },
 });

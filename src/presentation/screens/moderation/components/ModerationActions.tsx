@@ -14,7 +14,7 @@ import { useModerateListing } from '../hooks/useModerateListing';
 
 interface Props {
   listingId: string;
-  /** Undefined while the listing is loading or missing. */
+  /** Undefined for a missing listing. */
   status: ListingStatus | undefined;
   canDismiss: boolean;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Report } from '../../../../domain/models/report';
+import { LoadingState } from '../../../components/common/LoadingState';
 import { SectionCard } from '../../../components/common/SectionCard';
 import { Typography } from '../../../components/common/Typography';
 import { SkeletonBlock } from '../../../components/skeletons/SkeletonBlock';
@@ -24,17 +25,29 @@ export const ReportedListingCard = ({
 }: Props): ReactNode => {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
-  const { listing, isUnavailable } = useListing(listingId);
-  const isMissing = isUnavailable || listing?.status === 'deleted';
+  const { listing, isUnavailable, error, retry } = useListing(listingId);
+  const existingListing =
+    isUnavailable || listing?.status === 'deleted' ? null : listing;
+  if (!listing && !isUnavailable) {
+    return (
+      <LoadingState
+        error={error}
+        onRetry={retry}
+        skeleton={
+          <SkeletonBlock width="100%" height={216} radius={RADIUS.card} />
+        }
+      />
+    );
+  }
   return (
     <SectionCard>
-      {isMissing && (
+      {existingListing ? (
+        <ListingSummary listing={existingListing} />
+      ) : (
         <Typography variant="bodyStrong" color="textSecondary">
           {t('queue.missingListing')}
         </Typography>
       )}
-      {!isMissing && !listing && <SkeletonBlock width="100%" height={56} />}
-      {!isMissing && listing && <ListingSummary listing={listing} />}
       {reports.map(({ id, reason, note, createdAt }) => (
         <View key={id} style={styles.report}>
           <Typography variant="chip" color="label">
@@ -45,7 +58,7 @@ export const ReportedListingCard = ({
       ))}
       <ModerationActions
         listingId={listingId}
-        status={isMissing ? undefined : listing?.status}
+        status={existingListing?.status}
         canDismiss
       />
     </SectionCard>
