@@ -3,7 +3,7 @@ import { deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
 import { setUpRulesEnvironment } from './support/rulesEnvironment';
 import { describeAccess } from './support/ruleTables';
 
-const COLLECTION_IDS = ['rateLimits', 'promotions'];
+const COLLECTION_IDS = ['accountDeletions', 'rateLimits', 'promotions'];
 
 setUpRulesEnvironment(
   Object.fromEntries(

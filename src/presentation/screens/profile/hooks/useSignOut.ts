@@ -9,7 +9,7 @@ import { confirmAction } from '../../../store/confirmationStore';
 import { showErrorToast } from '../../../store/toastStore';
 import { useDraftStore } from '../../posting/store/draftStore';
 
-export const useSignOut = (): UseMutationResult<void, Error, void> => {
+export const useSignOut = (): UseMutationResult<void, unknown, void> => {
   const { t } = useTranslation('profile');
   const services = useServices();
   const unregisterDevice = useUnregisterDevice();
