@@ -24,6 +24,14 @@ interface Props {
   dispatch: SearchDispatch;
 }
 
+const formatCorrectedWords = (raw: string, correction: string): string => {
+  const typedWords = raw.split(/\s+/);
+  return correction
+    .split(/\s+/)
+    .filter(word => !typedWords.includes(word))
+    .join(' ');
+};
+
 /** For a search without results: buttons that correct a word or relax a filter. */
 export const SuggestedChanges = ({
   search: { query, resolvedQuery, criteria },
@@ -64,7 +72,9 @@ export const SuggestedChanges = ({
     <View style={styles.actions}>
       {correction !== null && (
         <Button
-          label={t('empty.correction', { correction: correction.trim() })}
+          label={t('empty.correction', {
+            correction: formatCorrectedWords(query.raw, correction),
+          })}
           icon="spellcheck"
           onPress={() => dispatch({ type: 'submitText', raw: correction })}
         />
