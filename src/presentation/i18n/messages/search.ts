@@ -1,4 +1,4 @@
-import { searchEnglish } from './searchEnglish';
-import { searchSlovak } from './searchSlovak';
+import { searchEn } from './searchEn';
+import { searchSk } from './searchSk';
 
-export const search = { sk: searchSlovak, en: searchEnglish };
+export const search = { sk: searchSk, en: searchEn };

@@ -1,4 +1,4 @@
-export const searchEnglish = {
+export const searchEn = {
   input: {
     label: 'What are you looking for?',
     clear: 'Clear the text',

@@ -1,4 +1,4 @@
-export const searchSlovak = {
+export const searchSk = {
   input: {
     label: 'Čo hľadáte?',
     clear: 'Vymazať text',
