@@ -117,6 +117,10 @@ export const postingEn = {
     title: 'Discard your changes?',
     body: 'The listing stays as it was.',
   },
+  discardAiEdits: {
+    title: 'Discard the edited description?',
+    body: 'The text you had before using the AI will replace it.',
+  },
   replaceDraft: {
     title: 'Discard your draft?',
     body: 'You have another listing in progress. Its photos and text will be deleted.',

@@ -118,6 +118,10 @@ export const postingSk = {
     title: 'Zahodiť zmeny?',
     body: 'Inzerát zostane taký, aký bol.',
   },
+  discardAiEdits: {
+    title: 'Zahodiť upravený popis?',
+    body: 'Nahradí ho text, ktorý ste mali pred použitím AI.',
+  },
   replaceDraft: {
     title: 'Zahodiť rozpísaný inzerát?',
     body: 'Máte rozpísaný iný inzerát. Jeho fotky aj text sa vymažú.',

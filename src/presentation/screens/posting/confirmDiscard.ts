@@ -2,7 +2,8 @@ import { i18n } from '../../i18n/i18n';
 import { confirmAction } from '../../store/confirmationStore';
 
 export const confirmDiscard = (
-  dialogKey: 'discardDraft' | 'discardChanges' | 'replaceDraft',
+  dialogKey:
+    'discardDraft' | 'discardChanges' | 'replaceDraft' | 'discardAiEdits',
 ): Promise<boolean> =>
   confirmAction({
     title: i18n.t(`posting:${dialogKey}.title`),

@@ -9,12 +9,14 @@ import { prepareModelImage } from '../../../../domain/photos/prepareModelImage';
 import {
   applyGeneratedText,
   getOwnText,
+  hasUneditedAiText,
   restoreOwnText,
 } from '../../../../domain/posting/aiReview';
 import { type Draft, listLocalIds } from '../../../../domain/posting/draft';
 import { getDescription } from '../../../../domain/posting/draftValues';
 import { type Services, useServices } from '../../../context/ServicesContext';
 import { getLanguage } from '../../../i18n/i18n';
+import { confirmDiscard } from '../confirmDiscard';
 import { updateDraft } from '../store/draftStore';
 import type { ListingForm } from './useListingForm';
 
@@ -22,7 +24,7 @@ interface DescriptionWriter {
   isWriting: boolean;
   error: Error | null;
   writeDescription(): Promise<void>;
-  restoreDescription(): void;
+  restoreDescription(): Promise<void>;
 }
 
 const prepareModelImages = (
@@ -75,9 +77,14 @@ export const useDescriptionWriter = (
         });
       }
     },
-    restoreDescription: () => {
-      updateDraft(draft.listingId, restoreOwnText);
-      form.setValue('description', getDescription(restoreOwnText(draft)));
+    restoreDescription: async () => {
+      if (
+        hasUneditedAiText(draft) ||
+        (await confirmDiscard('discardAiEdits'))
+      ) {
+        updateDraft(draft.listingId, restoreOwnText);
+        form.setValue('description', getDescription(restoreOwnText(draft)));
+      }
     },
   };
 };

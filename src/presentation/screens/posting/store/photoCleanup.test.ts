@@ -11,10 +11,6 @@ import {
   removeUnreferencedFiles,
 } from './photoCleanup';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
 const publishEntry = {
   operation: { kind: 'publishListing', newPhotos: [buildNewPhoto('queued')] },
 };

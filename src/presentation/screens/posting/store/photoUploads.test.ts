@@ -17,10 +17,6 @@ import {
   useUploadStore,
 } from './photoUploads';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
 const PUT_DURATION_MS = 100;
 
 let mediaStore;
