@@ -1,4 +1,5 @@
 import {
+  collection,
   deleteDoc,
   doc,
   type DocumentReference,
@@ -10,7 +11,7 @@ import { z } from 'zod';
 
 import type { BlockRepository } from '../../domain/repository/BlockRepository';
 import { throwDomainError } from '../firebase/firebaseErrors';
-import { watchDocument } from '../firebase/watchSnapshots';
+import { watchQuery } from '../firebase/watchSnapshots';
 
 const blockSchema = z.object({ id: z.string() });
 
@@ -20,9 +21,9 @@ export const createBlockRepository = (db: Firestore): BlockRepository => {
     otherUserId: string,
   ): DocumentReference => doc(db, 'users', userId, 'blocks', otherUserId);
   return {
-    watchIsBlocked: (userId, otherUserId, observer) =>
-      watchDocument(getReference(userId, otherUserId), blockSchema, {
-        next: block => observer.next(block !== null),
+    watchBlockedUserIds: (userId, observer) =>
+      watchQuery(collection(db, 'users', userId, 'blocks'), blockSchema, {
+        next: blocks => observer.next(blocks.map(block => block.id)),
         error: observer.error,
       }),
     blockUser: (userId, otherUserId) =>

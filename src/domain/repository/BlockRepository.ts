@@ -1,10 +1,9 @@
 import type { Observer, Unsubscribe } from '../ports/subscription';
 
 export interface BlockRepository {
-  watchIsBlocked(
+  watchBlockedUserIds(
     userId: string,
-    otherUserId: string,
-    observer: Observer<boolean>,
+    observer: Observer<string[]>,
   ): Unsubscribe;
   blockUser(userId: string, otherUserId: string): Promise<void>;
   unblockUser(userId: string, otherUserId: string): Promise<void>;

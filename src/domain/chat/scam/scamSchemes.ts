@@ -11,10 +11,11 @@ export const SCAM_SCHEMES: ScamScheme[] = [
   { required: ['cardData'] },
   { required: ['secretCode'], excluded: 'courier' },
   { required: ['secretCode', 'money'], excluded: 'safePayment' },
-  { required: ['code', 'sms'], excluded: 'courier' },
+  { required: ['code', 'sms', 'request'], excluded: 'courier' },
   { required: ['verification', 'bank', 'obligation'] },
   { required: ['onlineBanking', 'claim'], excluded: 'safePayment' },
   { required: ['credentials', 'bank'] },
+  { required: ['credentials', 'verification', 'account'] },
   { required: ['identityCopy'] },
   { required: ['remoteAccess'] },
   { required: ['bankApproval'] },
@@ -26,6 +27,7 @@ export const SCAM_SCHEMES: ScamScheme[] = [
   { required: ['link', 'money'], excluded: 'reference' },
   { required: ['link', 'order', 'claim'] },
   { required: ['link', 'bank', 'claim'] },
+  { required: ['courier', 'order', 'claim', 'money'], excluded: 'safePayment' },
   { required: ['link', 'alreadyPaid'] },
   { required: ['link', 'paymentDemand'] },
   { required: ['accountThreat', 'link'] },
@@ -33,6 +35,7 @@ export const SCAM_SCHEMES: ScamScheme[] = [
 
   // A move to a channel where such a page can be sent without a warning.
   { required: ['messenger', 'money'], excluded: 'safePayment' },
+  { required: ['messenger', 'courier'], excluded: 'reference' },
   { required: ['messenger', 'link'], excluded: 'reference' },
   { required: ['email', 'courier', 'claim'], excluded: 'reference' },
   { required: ['email', 'money', 'claim'], excluded: 'safePayment' },
@@ -49,6 +52,7 @@ export const SCAM_SCHEMES: ScamScheme[] = [
   // Money before the goods are seen.
   { required: ['money', 'inAdvance'], excluded: 'safePayment' },
   { required: ['amount', 'inAdvance'], excluded: 'safePayment' },
+  { required: ['amountRequest'], excluded: 'safePayment' },
   { required: ['deposit', 'transfer'], excluded: 'safePayment' },
   { required: ['absence', 'money', 'transfer'], excluded: 'safePayment' },
   { required: ['absence', 'money', 'courier'], excluded: 'safePayment' },
@@ -56,9 +60,10 @@ export const SCAM_SCHEMES: ScamScheme[] = [
   { required: ['absence', 'deposit'] },
   { required: ['untraceablePayment'] },
   { required: ['voucher', 'code'] },
+  { required: ['voucher', 'photoRequest'] },
 
   // A payment that was never made.
   { required: ['overpayment', 'transfer', 'refund'] },
   { required: ['cheque', 'transfer'] },
-  { required: ['heldPayment'] },
+  { required: ['heldPayment'], excluded: 'safePayment' },
 ];

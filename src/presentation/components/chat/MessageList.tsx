@@ -31,6 +31,7 @@ export const MessageList = <Item extends { id: string }>({
     ref={ref}
     testID="message-list"
     inverted
+    tabIndex={0}
     data={items}
     renderItem={renderItem}
     ListHeaderComponent={footer}

@@ -27,6 +27,8 @@ export const chat = {
       missingTitle: 'Konverzácia nie je dostupná',
       missingBody: 'Buď už neexistuje, alebo patrí k inému účtu.',
       openInbox: 'Prejsť na správy',
+      offlineTitle: 'Písať môžete aj offline',
+      offlineBody: 'Po pripojení správu odošleme a načítame konverzáciu.',
       olderOffline: 'Staršie správy sa načítajú po pripojení.',
       listingUnavailable: 'Inzerát už nie je dostupný',
     },
@@ -95,6 +97,9 @@ export const chat = {
       missingTitle: 'Conversation not available',
       missingBody: 'It no longer exists, or it belongs to another account.',
       openInbox: 'Go to Messages',
+      offlineTitle: 'You can write offline',
+      offlineBody:
+        'Once you are online, your message is sent and the conversation loads.',
       olderOffline: 'Older messages will load when you are online.',
       listingUnavailable: 'The listing is no longer available',
     },

@@ -32,7 +32,7 @@ export const ThreadHeader = ({
           : partnerName || t('thread.title')
       }
       trailing={
-        partnerName ? (
+        partnerName && isBlocked !== undefined ? (
           <IconButton
             icon={isBlocked ? 'account-cancel' : 'account-cancel-outline'}
             label={t(isBlocked ? 'block.undoAction' : 'block.action')}

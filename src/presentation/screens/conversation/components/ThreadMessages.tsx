@@ -9,6 +9,7 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { LoadingState } from '../../../components/common/LoadingState';
 import { Notice } from '../../../components/common/Notice';
 import { SkeletonBlock } from '../../../components/skeletons/SkeletonBlock';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { GUTTER, RADIUS } from '../../../theme/metrics';
 import type { ThreadState } from '../hooks/useThread';
 import { MessageRow } from './MessageRow';
@@ -39,6 +40,7 @@ export const ThreadMessages = ({
   canSend,
 }: Props): ReactNode => {
   const { t } = useTranslation('chat');
+  const isOnline = useIsOnline();
   if (rows.length > 0 && !error) {
     return (
       <MessageList
@@ -60,27 +62,43 @@ export const ThreadMessages = ({
       />
     );
   }
+
+  const renderPlaceholder = (): ReactNode => {
+    if (!isLoaded && !isOnline && canSend) {
+      return (
+        <EmptyState
+          icon="wifi-off"
+          title={t('thread.offlineTitle')}
+          body={t('thread.offlineBody')}
+        />
+      );
+    }
+    if (!isLoaded || error) {
+      return (
+        <LoadingState
+          error={error}
+          onRetry={retry}
+          skeleton={<ThreadSkeleton />}
+        />
+      );
+    }
+    return (
+      canSend && (
+        <EmptyState
+          icon="message-text-outline"
+          title={t('thread.emptyTitle')}
+          body={t('thread.emptyBody')}
+        />
+      )
+    );
+  };
   // A scroll view shrinks, so that the keyboard cannot push the composer off the screen.
   return (
     <ScrollView
       contentContainerStyle={styles.placeholder}
       keyboardShouldPersistTaps="handled"
     >
-      {isLoaded && !error ? (
-        canSend && (
-          <EmptyState
-            icon="message-text-outline"
-            title={t('thread.emptyTitle')}
-            body={t('thread.emptyBody')}
-          />
-        )
-      ) : (
-        <LoadingState
-          error={error}
-          onRetry={retry}
-          skeleton={<ThreadSkeleton />}
-        />
-      )}
+      {renderPlaceholder()}
     </ScrollView>
   );
 };

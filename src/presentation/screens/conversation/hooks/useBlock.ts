@@ -6,7 +6,8 @@ import { i18n } from '../../../i18n/i18n';
 import { showErrorToast, showToast } from '../../../store/toastStore';
 
 export interface BlockState {
-  isBlocked: boolean;
+  /** Undefined while it loads. */
+  isBlocked: boolean | undefined;
   setIsBlocked(isBlocked: boolean): void;
 }
 
@@ -15,12 +16,11 @@ export const useBlock = (
   partnerId: string | null,
 ): BlockState => {
   const { blocks } = useServices().repositories;
-  const { data: isBlocked = false } = useLiveQuery<boolean>(
-    ['block', userId, partnerId],
-    partnerId === null
-      ? null
-      : observer => blocks.watchIsBlocked(userId, partnerId, observer),
+  const { data: blockedUserIds } = useLiveQuery<string[]>(
+    ['blockedUserIds', userId],
+    observer => blocks.watchBlockedUserIds(userId, observer),
   );
+  const isBlocked = blockedUserIds?.some(id => id === partnerId);
 
   const setIsBlocked = (shouldBlock: boolean): void => {
     // Only the server enforces a block, so a queued one would protect nobody.

@@ -80,7 +80,7 @@ export const useConversation = (
     restriction: getSendRestriction({
       conversation,
       isPartnerDeleted: partnerName === null,
-      isPartnerBlocked: block.isBlocked,
+      isPartnerBlocked: block.isBlocked === true,
       isListingUnavailable:
         isUnavailable || (listing !== null && !isPublicStatus(listing.status)),
       pausedUntil,
