@@ -10,8 +10,10 @@ import { createMediaRouter } from '../standIns/media/mediaRouter';
 import { createPushRouter } from '../standIns/push/pushRouter';
 import { startHttpServer } from './httpServer';
 import { checkPrerequisites } from './prerequisites';
-import { getWebUrl, STACK_PORTS, type StackName } from './stackConfig';
+import { STACK_PORTS, type StackName } from './stackConfig';
 import type { Supervisor } from './supervisor';
+
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 /** Starts the stand-in server and the seeded emulators. Only the dev stack keeps its data. */
 export const startBackend = async (
@@ -26,7 +28,7 @@ export const startBackend = async (
     rmSync(mediaDirectory, { recursive: true, force: true });
   }
   const standInApp = express()
-    .use(cors({ origin: getWebUrl(ports) }))
+    .use(cors({ origin: LOOPBACK_ORIGIN }))
     .use('/media', createMediaRouter(mediaDirectory))
     .use('/push', createPushRouter());
   await startHttpServer(supervisor, standInApp, ports.standIns);

@@ -19,9 +19,9 @@ import { browserDevice } from './browserDevice';
 import { TrayPanel } from './standIns/tray/TrayPanel';
 
 const ports =
-  Number(window.location.port) === STACK_PORTS.test.web
-    ? STACK_PORTS.test
-    : STACK_PORTS.dev;
+  Number(window.location.port) === STACK_PORTS.dev.web
+    ? STACK_PORTS.dev
+    : STACK_PORTS.test;
 
 const firebase = initializeFirebase(
   DEV_FIREBASE_OPTIONS,
