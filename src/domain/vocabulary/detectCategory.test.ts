@@ -16,6 +16,7 @@ describe('detectCategory', () => {
         ['AUTOSEDACKU', 'kids'],
         ['Mladé sliepky', 'animals'],
         ['3i byt Petržalka', 'realEstate'],
+        ['valenda', 'furniture'],
         ['mountain bike', 'sport'],
       ],
     ],
@@ -63,6 +64,13 @@ describe('detectCategory', () => {
         ['Lego Friends dom', 'kids'],
         ['Autorádio Pioneer', 'autoMoto'],
         ['Bicykel Peugeot', 'sport'],
+      ],
+    ],
+    [
+      'past a measure',
+      [
+        ['skúter Yamaha 125 ccm', 'autoMoto'],
+        ['Stan pre 3 osoby Husky', 'sport'],
       ],
     ],
     [

@@ -18,9 +18,11 @@ export interface Clause {
 const CLAUSE_BOUNDARY = /[,.](?!\d)|[!?;:\n(+]|\s[-–]\s/;
 /** Phrases about the offer or its reason: "na predaj", "vypratávam byt". */
 const OFFER_PHRASE =
-  /\b(?:(?:na|k|do) (?:predaj|prodej|prenaj|pronaj|adopci)\w*|for (?:sale|rent|free)|za (?:odvoz|odber)|do dobrych ruk|(?:z dovodu|vypratav\w+|rekonstruujem\w*) \w+)\b/g;
+  /\b(?:(?:na|k|do) (?:predaj|prodej|prenaj|pronaj|adopci)\w*|for (?:sale|rent|free)|za (?:odvoz|odber)|do dobrych ruk|(?:z dovodu|vypratav\w+|prerabam\w*|rekonstruujem\w*) \w+)\b/g;
 /** Words that fold or stem like goods: "doma" (at home), "môže byť" (may be). */
 const HOMOGRAPH = /\b(?:doma|domov|(?:moze|mozu|musi|ma|mal[aio]?|by) byt)\b/g;
+/** Measures whose words are also brands or purposes: "125 ccm", "pre 3 osoby". */
+const MEASURE = /\b(?:\d+ ?(?:ccm|hp)|pre \d+ osob\w*)\b/g;
 const PREPOSITION =
   / (na|do|pre|k|ku|for|s|so|z|zo|v|vo|od|po|pod|nad|pri|za|bez|with|in|from|vratane)(?= )/;
 const PURPOSE_PREPOSITIONS = new Set(['na', 'do', 'pre', 'k', 'ku', 'for']);
@@ -65,5 +67,6 @@ export const readClauses = (text: string): Clause[] =>
   foldText(text)
     .replace(OFFER_PHRASE, ' ')
     .replace(HOMOGRAPH, ' ')
+    .replace(MEASURE, ' ')
     .split(CLAUSE_BOUNDARY)
     .map(readClause);

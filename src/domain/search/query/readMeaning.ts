@@ -1,7 +1,13 @@
+import { detectCategory } from '../../vocabulary/detectCategory';
 import type { Reader } from '../../wording/phraseReader';
 import { readCondition } from '../../wording/readCondition';
 import { readTown, skipPlacePrefixes } from '../../wording/readTown';
-import { getTokenText, type Match, type Token } from '../../wording/tokenize';
+import {
+  getTokenText,
+  joinTokens,
+  type Match,
+  type Token,
+} from '../../wording/tokenize';
 import { isStartOfLargeTown } from '../../wording/townNameIndex';
 import { IGNORED, type Meaning } from './meaning';
 import {
@@ -69,7 +75,11 @@ const readCategoryFilter: Reader<Meaning> = (tokens, index) => {
     tokens[index]?.raw.toLowerCase() === 'sport' &&
     index > 0 &&
     !readFillerPhrase(tokens, index - 1);
-  return isModelName || followsPreposition(tokens, index)
+  // "detské oblečenie" and "moto oblečenie" are not listed under fashion.
+  const isOtherClothing =
+    getTokenText(tokens, index).startsWith('oblecen') &&
+    detectCategory(joinTokens(tokens)) !== 'fashion';
+  return isModelName || isOtherClothing || followsPreposition(tokens, index)
     ? null
     : mapMatch(readCategoryName(tokens, index), category => ({ category }));
 };

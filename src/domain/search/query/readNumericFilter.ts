@@ -95,10 +95,12 @@ const isPrice = (tokens: Token[], quantity: Quantity): boolean => {
   }
   // "do dvoch kočíkov" counts things.
   const isCountWord = tokens[amountIndex]?.kind === 'word' && first.value < 10;
-  const isStorageSize =
+  // A single digit after "Max" is a generation: "737 Max 8".
+  const isModelSuffix =
     getTokenText(tokens, amountIndex - 1) === 'max' &&
-    STORAGE_SIZES.includes(first.value);
-  return first.unit === 'euro' || !(isCountWord || isStorageSize);
+    (STORAGE_SIZES.includes(first.value) ||
+      (first.value < 10 && tokens[amountIndex - 2]?.kind === 'number'));
+  return first.unit === 'euro' || !(isCountWord || isModelSuffix);
 };
 
 const getPriceFilters = (quantity: Quantity): QueryFilters => {

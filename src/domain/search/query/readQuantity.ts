@@ -3,6 +3,7 @@ import { createPhraseReader } from '../../wording/phraseReader';
 import { readMeasureLabel } from '../../wording/tables/units';
 import {
   getTokenText,
+  isAttached,
   skipSymbols,
   type Match,
   type Token,
@@ -108,6 +109,12 @@ const readRangeEnd = (
   return second && haveSameDimension(first, second, qualifiers) ? second : null;
 };
 
+/** True for the sign of "500€+". */
+const isPlusSuffix = (tokens: Token[], index: number): boolean =>
+  getTokenText(tokens, index) === '+' &&
+  isAttached(tokens, index) &&
+  !isAttached(tokens, index + 1);
+
 export const readQuantity = (
   tokens: Token[],
   index: number,
@@ -123,7 +130,10 @@ export const readQuantity = (
   const second = readRangeEnd(tokens, qualifiers, first);
   const { endIndex, unit } = second ?? first;
   const quantity = { qualifiers, amountIndex, first, second, endIndex };
-  const trailingBound = readTrailingBound(tokens, endIndex);
+  const trailingBound =
+    unit === 'euro' && qualifiers.length === 0 && isPlusSuffix(tokens, endIndex)
+      ? { value: 'min' as const, endIndex: endIndex + 1 }
+      : readTrailingBound(tokens, endIndex);
   // "300 € max" is a ceiling; in "iphone 13 max 400" the word belongs to 400.
   const isOwnBound =
     trailingBound !== null &&

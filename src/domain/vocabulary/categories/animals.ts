@@ -3,8 +3,8 @@ import type { CategoryTerms } from '../categoryTerms';
 export const ANIMALS_TERMS: CategoryTerms = {
   goods: `
     pes, šteniatko, mačka, mačiatko, akvárium, králik, klietka, papagáj,
-    sliepky, morča, škrečok, rybičky, terárium, kocúr, kocúrik, mačička, fenka,
-    sučka, kríženec, zajac, zajačik, činčila, fretka, potkan, osmák, ježko,
+    sliepky, morča, škrečok, rybičky, terárium, kocúr, fenka,
+    sučka, kríženec, zajac, činčila, fretka, potkan, osmák, ježko,
     korytnačka, gekón, agama, chameleón, leguán, had, užovka, pytón, andulka,
     korela, kanárik, zebrička, agapornis, žako, holuby, kohút, nosnice,
     kurčatá, kuriatka, kačice, húsatá, husi, morky, prepelice, bažant, páv,
@@ -21,7 +21,7 @@ export const ANIMALS_TERMS: CategoryTerms = {
     somárik, alpaka, pavúk, sklípkan, slimáky, axolotl, cichlidy, malinois,
     dalmatín, bulteriér, stafordšír, samojed, akita, shiba, kavalier, čuvač,
     salašnícky pes, sedlo na koňa, neónky, pancierniky, mečovky, bojovnica,
-    prísavníky, amadiny, rozela, hrdličky, králiček`,
+    prísavníky, amadiny, rozela, hrdličky`,
   brands: `
     Royal Canin, Purina, Whiskas, Acana, Trixie, Ferplast, Eheim, Juwel`,
   qualifiers: `

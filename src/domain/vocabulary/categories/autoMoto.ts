@@ -7,7 +7,7 @@ export const AUTO_MOTO_TERMS: CategoryTerms = {
     prívesný vozík, strešný box, strešný nosič, nosič bicyklov, nosič lyží,
     karavan, dodávka, traktor, malotraktor, moped, autobatéria, autorádio,
     autokamera, kamera do auta, autokoberce, autopoťahy, autodiely,
-    ťažné zariadenie, priečniky, snehové reťaze, zimné gumy, letné gumy,
+    ťažné zariadenie, priečniky, snehové reťaze,
     puklice, nárazník, blatník, kapota, svetlomet, hmlovky, smerovka,
     spätné zrkadlo, čelné sklo, prevodovka, turbo, turbodúchadlo, spojka,
     výfuk, katalyzátor, DPF, alternátor, štartér, vstrekovače, karburátor,

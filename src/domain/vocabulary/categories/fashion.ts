@@ -18,7 +18,7 @@ export const FASHION_TERMS: CategoryTerms = {
     kozmetická taštička`,
   brands: `
     Nike, Adidas, Zara, New Balance, Puma, Reebok, Converse, Vans, Jordan,
-    Air Max, Guess, Michael Kors, Tommy Hilfiger, Calvin Klein, Levi's, Levis,
+    Air Max, Guess, Michael Kors, Tommy Hilfiger, Calvin Klein, Levi's,
     Hugo Boss, Ralph Lauren, Lacoste, Gucci, Prada, Armani, Versace,
     Louis Vuitton, Desigual, Mango, Orsay, Mohito, Bershka, Timberland,
     Martens, Crocs, Birkenstock, UGG, Skechers, Tamaris, Lasocki, North Face,

@@ -6,6 +6,7 @@ dievčenský, dívčí, girls
 chlapčenský, chlapecký, boys
 horský, mountain
 elektrický, electric
+akumulátorový, =aku
 herný, gaming
 bezdrôtový, bezdrátový, wireless
 kancelársky, office
@@ -27,4 +28,10 @@ zelený, green
 žltý, žlutý, yellow
 hnedý, brown
 ružový, pink
+2, =II
+3, =III
+4, =IV
+6, =VI
+7, =VII
+8, =VIII
 `;

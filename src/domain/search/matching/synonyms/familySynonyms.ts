@@ -1,31 +1,33 @@
 export const FASHION_SYNONYMS = `
-bunda, jacket
-kabát, coat
+bunda, bundička, jacket
+kabát, kabátik, coat
 nohavice, gate, kalhoty, trousers, =pants
 rifle, džínsy, džíny, jeans
 tričko, triko, T-shirt, tshirt
 košeľa, košile, shirt
-sveter, pulóver, sweater
+sveter, svetrík, pulóver, sweater
 mikina, hoodie, sweatshirt
-šaty, =šiat, =dress
-sukňa, skirt
+šaty, šatočky, =šiat, =dress
+sukňa, suknička, skirt
 šortky, kraťasy, shorts
 plavky, swimsuit
-topánky, obuv, boty, =shoe, shoes
+topánky, topánočky, obuv, boty, =shoe, shoes
 tenisky, botasky, sneakers
-čižmy, kozačky
+čižmy, čižmičky, kozačky
 kabelka, handbag
 taška, =bag
 batoh, ruksak, backpack
 kufor, kufr, suitcase
 peňaženka, peněženka, wallet
-čiapka, čapica, čepice
+čiapka, čiapočka, čapica, čepice
 rukavice, glove, gloves
 okuliare, brýle, glasses
 prsteň, prstienok
 náušnice, earrings
 oblečenie, clothes, clothing
 parfum, parfém, voňavka, =perfume
+Levis, Levi's
+HM, H&M
 `;
 
 export const KIDS_SYNONYMS = `
@@ -48,15 +50,21 @@ kniha, knižka, book
 
 export const ANIMALS_SYNONYMS = `
 pes, psík, psíček, pejsek, dog
+fenka, =fena, =fenu
 šteniatko, šteňatá, štěňátko, puppy, puppies
-mačka, =cat
+mačka, mačička, =cat
+kocúr, kocúrik
 mačiatko, =kotě, koťátko, kitten, kittens
-králik, rabbit
+králik, králiček, rabbit
+zajac, zajačik
+labrador, labradorský
+retriever, retríver
 škrečok, křeček, hamster
 morča, morčatá, morčiatko, morské prasiatko, guinea pig
 papagáj, papoušek, parrot
 korytnačka, želva, turtle, tortoise
-sliepka, slepice
+sliepka, sliepočka, slepice
+nosná sliepka, nosnica
 kôň, kůň, =horse
 akvárium, akvárko, aquarium
 klietka, klec, =cage

@@ -1,6 +1,9 @@
 export const ELECTRONICS_SYNONYMS = `
 telefón, mobil, mobilný telefón, smartfón, smartphone, phone, mobile phone, cell phone
 iPhone, ajfón, ifón
+MacBook, mac book, mekbuk
+AirPods, air pods
+Xbox, X-Box
 televízor, telka, TV, televízia, televize, television
 notebook, noťas, laptop, ntb, notbuk
 počítač, PC, computer
@@ -11,7 +14,7 @@ kamera, =camera
 objektív, =lens
 tlačiareň, tiskárna, printer
 myš, myška, =mouse
-grafická karta, graphics card, GPU
+grafická karta, =grafika, graphics card, GPU
 procesor, CPU, processor
 základná doska, motherboard, základní deska
 pevný disk, HDD, harddisk, hard disk, hard drive
@@ -50,12 +53,17 @@ klimatizácia, klíma, klimatizace, air conditioner
 fritéza, fryer
 šijací stroj, šicí stroj, sewing machine
 vŕtačka, drill
+uhlová brúska, flexka, =flexa, =flexu, karbobrúska
+motorová píla, motorovka, chainsaw
 kosačka, sekačka, mower, lawn mower
 batéria, akumulátor, battery
 `;
 
 export const FURNITURE_SYNONYMS = `
 gauč, pohovka, sedačka, sedacia súprava, sedací souprava, sofa, couch
+dvojmiestny gauč, dvojsedačka, dvojpohovka
+trojmiestny gauč, trojsedačka
+váľanda, valenda
 stôl, stůl, =table
 písací stôl, psací stůl, =desk
 konferenčný stolík, konferák, konferenční stolek, coffee table
@@ -76,9 +84,10 @@ vankúš, polštář, pillow
 paplón, perina, duvet
 taburetka, taburet
 botník, shoe cabinet
+lampa, lampička
 luster, chandelier
 záves, curtain
-kuchyňa, kitchen
+kuchyňa, kuchynská linka, kitchen
 obývačka, obývacia izba, obývák, living room
 spálňa, ložnice
 nábytok, furniture

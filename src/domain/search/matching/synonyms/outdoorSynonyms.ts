@@ -2,14 +2,15 @@ export const AUTO_MOTO_SYNONYMS = `
 auto, automobil, osobné auto, =car
 motorka, motocykel, motorbike, motorcycle
 štvorkolka, čtyřkolka, ATV
-pneumatiky, pneu, tyre, tyres, =tire, =tires
+pneumatiky, pneu, =gumy, tyre, tyres, =tire, =tires
 hliníkové disky, elektróny, alu disky, alloy wheels
 koleso, wheel
 príves, prívesný vozík, trailer
 karavan, caravan
 strešný box, autobox, střešní box, roof box
-auto batéria, autobatéria, autobaterka
-auto rádio, autorádio
+automobilová batéria, autobatéria, auto batéria, autobaterka, batéria do auta
+automobilové rádio, autorádio, auto rádio, rádio do auta
+nosič bicyklov, cyklonosič
 diely, náhradné diely, súčiastky, díly, =parts, spare parts
 nafta, diesel
 kombi, =combi
@@ -24,7 +25,7 @@ Babetta, babeta
 `;
 
 export const SPORT_SYNONYMS = `
-bicykel, bajk, bike, bicycle, bicygel, =kolo, jízdní kolo
+bicykel, bicyklík, bajk, bike, bicycle, bicygel, =kolo, jízdní kolo
 horský bicykel, MTB, horák
 cestný bicykel, cesťák, road bike, silniční kolo
 elektrický bicykel, elektrobicykel, elektro bicykel, ebike, e-bike, ebajk, elektrobajk, elektrokolo
@@ -38,6 +39,7 @@ snowboard, snoubord
 korčule, brusle, skates
 sánky, =sane, sáňky, sledge
 činka, dumbbell
+expander, posilňovacia guma, odporová guma, guma na cvičenie
 bežecký pás, běžecký trenažér, treadmill
 rotoped, stacionárny bicykel, exercise bike
 lopta, míč, ball
