@@ -44,6 +44,52 @@ describe('readSellerText', () => {
     expect(readSellerText(text).title).toBe(expected);
   });
 
+  test.each([
+    ['koženú trojsedačku', 'Kožená trojsedačka'],
+    ['zimnú bundu Zara', 'Zimná bunda Zara'],
+    ['staršiu skriňu', 'Staršia skriňa'],
+    ['detskú posteľ', 'Detská posteľ'],
+    ['detsku postel', 'Detska postel'],
+    ['stojacu lampu', 'Stojaca lampa'],
+    ['psiu búdu', 'Psia búda'],
+    ['starú almaru', 'Stará almara'],
+    ['PRÁČKU BOSCH', 'PRÁČKA BOSCH'],
+    ['úplne novú práčku a sušičku', 'Úplne nová práčka a sušička'],
+    ['zakrslého králika', 'Zakrslý králik'],
+    ['psa', 'Pes'],
+  ])('puts "%s" in the nominative', (phrase, expected) => {
+    expect(readSellerText(`Predám ${phrase}`).title).toBe(expected);
+  });
+
+  test.each([
+    ['a genitive', 'umývačku riadu', 'Umývačka riadu'],
+    ['a word after a preposition', 'prilbu na motorku', 'Prilba na motorku'],
+    ['an indeclinable word', 'aku vŕtačku', 'Aku vŕtačka'],
+    ['a brand that ends in "u"', 'dodávku Isuzu', 'Dodávka Isuzu'],
+    ['a declined brand and its adjective', 'bielu Fabiu', 'Bielu Fabiu'],
+    ['an unknown word', 'tiramisu', 'Tiramisu'],
+    ['a plural', 'mačiatka', 'Mačiatka'],
+  ])('keeps %s as typed in the title', (_description, phrase, expected) => {
+    expect(readSellerText(`Predám ${phrase}`).title).toBe(expected);
+  });
+
+  test.each([
+    [
+      'Kúpil som za 500, používal pol roka, chcem 350. Notebook Lenovo IdeaPad 5.',
+      'Notebook Lenovo IdeaPad 5',
+    ],
+    ['Minulý rok som kúpil gitaru Yamaha za 300, chcem 200', 'Gitara Yamaha'],
+    ['Kúpili sme novú sedačku, preto predávame starý gauč', 'Starý gauč'],
+    ['Sťahujeme sa do domu. Komoda Malm 40 €', 'Komoda Malm'],
+    ['Top stav, bicykel Author, 100 €', 'Bicykel Author'],
+  ])('takes the title of %j from the goods', (text, expected) => {
+    expect(readSellerText(text).title).toBe(expected);
+  });
+
+  test('leaves the title empty when no clause names the goods', () => {
+    expect(readSellerText('Kúpil som za 500, chcem 350.').title).toBeNull();
+  });
+
   test('cuts a long title between words', () => {
     const { title } = readSellerText(`Gauč${' rozkladací'.repeat(20)}`);
 

@@ -28,6 +28,9 @@ const MAX_ITEM_COUNT = 4;
 /** A number after one of these words is money even without a currency. */
 const PRICE_LABELS = [
   'za',
+  'zan',
+  'neho',
+  'nu',
   'cena',
   'cenu',
   'chcem',

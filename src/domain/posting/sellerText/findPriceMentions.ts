@@ -31,6 +31,7 @@ export interface PriceMention {
 }
 
 const SUFFIX_CUE_LENGTH = 3;
+const PRICE_CUT = /\b(?:zlav|zniz|zlacn)\w* zo? [\d ]+ na$/;
 
 const readNeutralPhrase: Reader<unknown> = (tokens, index) =>
   readTown(tokens, index) ??
@@ -50,8 +51,15 @@ const isNeutral = (tokens: Clause): boolean => {
   );
 };
 
+/** True for the words before the new price in "zľava zo 180 na 140 €". */
+const isPriceCut = (context: Clause): boolean =>
+  PRICE_CUT.test(context.map(token => token.text).join(' '));
+
 /** Classifies an amount by the words between it and the previous amount. */
 const getPrefixRole = (context: Clause, isTitleClause: boolean): PriceRole => {
+  if (isPriceCut(context)) {
+    return 'final';
+  }
   const cueSpans = findMatches(context, readPriceCue).filter(
     span => span.value !== 'none',
   );

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../models/limits';
 import { detectCategory } from '../../vocabulary/detectCategory';
+import { readClauses } from '../../vocabulary/readClauses';
 import { findMatches } from '../../wording/findMatches';
 import { createPhraseReader, type Reader } from '../../wording/phraseReader';
 import { readCondition } from '../../wording/readCondition';
@@ -10,6 +11,7 @@ import {
   joinTokens,
   type Token,
 } from '../../wording/tokenize';
+import { convertToNominative } from './convertToNominative';
 import { findMoneyAmounts } from './findMoneyAmounts';
 import type { Clause } from './splitClauses';
 
@@ -19,6 +21,7 @@ const readOpening = createPhraseReader({
     darujem|darujeme|podarujem|venujem|rozdam|vymenim|prenajmem|dam|prodam|nabizim|daruji,
     ponukam|ponukame vam, predam|predavam tu, alebo vymenim|darujem, na|k predaj|prodej|predaju|darovanie|adopciu,
     mam|mame na predaj, chcem|musim predat, chcel|chcela|rad|rada by som predat|predal|predala,
+    kupil|kupila|kupili|dostal|dostala|dostali|nasli|mam|mame|som|sme|si|doma,
     zadarmo|zdarma|lacno|surne|vyhodne|rychlo, za odvoz|odnos, do dobrych ruk,
     svoj|svoju|svoje|svojho|moj|moju|moje|nas|nasu|nase|tento|tuto|toto|tieto,
     z dovodu stahovania|nevyuzitia|nevyuzivania|rekonstrukcie, kvoli stahovaniu,
@@ -30,9 +33,20 @@ const readOpening = createPhraseReader({
 const readTermsWord = createPhraseReader({
   terms: `cena|cenu|price|dohodou|zadarmo|zdarma|odber|pickup|volajte|kontakt|tel|info,
     predam|predavam|darujem|kupovan*|kupen*|povodne|ktor*|lebo|pretoze|nakolko|kvoli,
+    je|su|ma|maju, v hodnote, hlada|hladaju domov|novy,
     povodna|nova|pevna cena, osobny odber, za odvoz|odnos, na predaj, for sale|free,
     do dobrych ruk, z dovodu, v|vo dobrom|vybornom|super|top|peknom|zachovalom|perfektnom stave,
     vo velmi dobrom stave`,
+});
+
+/** Words of a remark on the seller or on the item's past, not of its name. */
+const readRemarkWord = createPhraseReader({
+  remark: `som|sme|sa|ho|ju|ich|nam|uz|je|su|bol|bola|bolo|boli|stav|stave,
+    chcem|pytam|stal|stala|stoji|funguje|nefunguje|nepouzivam|nepotrebujem,
+    pouzival|pouzivala|pouzivali|vyrastol|vyrastla|vyrastli,
+    prechadzam|nesedi|nesedia|nehodi|nevyuzivam|nevyuzijem|koncim,
+    prerabam|prerabame|rekonstruujeme|vypratavam|vypratavame, mam|mame nov*,
+    nevhodny dar|darcek, plne funkcn*, i bought|paid`,
 });
 
 const SELLING_VERBS = new Set(
@@ -40,21 +54,35 @@ const SELLING_VERBS = new Set(
     ' ',
   ),
 );
+const BUYING_VERBS = new Set(['kupil', 'kupila', 'kupili']);
 const PHONE_NUMBER = /^(?:\+|0)\d(?:[ /-]?\d){7,}/;
 const DANGLING_WORDS = new Set(
-  'za a aj je su s so v vo z na len iba spolu od for in'.split(' '),
+  'za a aj alebo s so v vo z na len iba spolu od for in'.split(' '),
 );
 const NAME_SUFFIXES = ['"', '”', '+', '%', '²'];
 
-const namesGoods = (tokens: Token[]): boolean =>
-  detectCategory(joinTokens(tokens)) !== null;
+const isRemark = (clause: Clause): boolean =>
+  findMatches(clause, readRemarkWord).length > 0;
 
-const findVerbIndex = (clause: Clause): number =>
-  clause.findIndex(token => SELLING_VERBS.has(token.text));
+/** A qualifier or a purpose is enough, except in a remark: "deti vyrástli". */
+const namesGoods = (tokens: Token[]): boolean => {
+  const text = joinTokens(tokens);
+  const hasGoodsSubject = readClauses(text).some(({ subjectTerms }) =>
+    subjectTerms.some(({ kind }) => kind !== 'qualifiers'),
+  );
+  return (
+    hasGoodsSubject || (detectCategory(text) !== null && !isRemark(tokens))
+  );
+};
+
+const hasSellingVerb = (clause: Clause): boolean =>
+  clause.some(token => SELLING_VERBS.has(token.text));
 
 /** Returns the index after the greeting, the reason for selling and "Predám". */
 export const findTitleStart = (clause: Clause): number => {
-  const verbIndex = findVerbIndex(clause);
+  const verbIndex = clause.findIndex(
+    ({ text }) => SELLING_VERBS.has(text) || BUYING_VERBS.has(text),
+  );
   // In "kočík predám aj s fusakom" the item comes before the verb.
   const hasPreamble =
     verbIndex > 0 &&
@@ -117,22 +145,33 @@ export const findTitleTokens = (clause: Clause): Token[] => {
   return trimDanglingTokens(tokens.slice(0, boundary?.startIndex));
 };
 
-/** Returns the first clause that names the item, past one like "Sťahujeme sa". */
+/**
+ * Returns the clause that names the item, past one like "Sťahujeme sa". Goods
+ * outside the vocabulary count only in the first clause or after "Predám".
+ */
 export const findTitleClause = (clauses: Clause[]): Clause | null => {
-  const firstClause = clauses.find(clause =>
+  const candidates = clauses.filter(clause =>
     findTitleTokens(clause).some(token => token.kind === 'word'),
   );
+  const [firstClause] = candidates;
   if (!firstClause) {
     return null;
   }
-  if (findVerbIndex(firstClause) !== -1 || namesGoods(firstClause)) {
+  const hasKnownGoods = (clause: Clause): boolean =>
+    namesGoods(findTitleTokens(clause));
+  const isOffer = (clause: Clause): boolean =>
+    hasSellingVerb(clause) && !isRemark(findTitleTokens(clause));
+  if (
+    isOffer(firstClause) ||
+    (hasKnownGoods(firstClause) && !isRemark(firstClause))
+  ) {
     return firstClause;
   }
   return (
-    clauses.find(
-      clause =>
-        findVerbIndex(clause) !== -1 && namesGoods(findTitleTokens(clause)),
-    ) ?? firstClause
+    candidates.find(clause => isOffer(clause) && hasKnownGoods(clause)) ??
+    (isRemark(firstClause)
+      ? (candidates.find(hasKnownGoods) ?? candidates.find(isOffer) ?? null)
+      : firstClause)
   );
 };
 
@@ -145,7 +184,7 @@ const truncateAtWord = (title: string): string =>
         .slice(0, LIMITS.titleMaxLength);
 
 export const formatTitle = (tokens: Token[]): string => {
-  const title = joinTokens(tokens);
+  const title = joinTokens(convertToNominative(tokens));
   // "iPhone" keeps its own capitals.
   const hasInnerCapital = /^.[A-Z]/.test(title);
   return truncateAtWord(

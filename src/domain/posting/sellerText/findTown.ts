@@ -7,7 +7,8 @@ const readTownCue = createPhraseReader({
   pickup:
     'odber|odberom|prevzatie|vyzdvihnutie|obhliadka|lokalita|nachadza|osobne|pickup|predam',
   elsewhere: `kupovan*|kupen*|zakupen*|kupil|kupila|kupoval|kupovala|bought|vyroben*,
-    servisovan*|servis|doveziem|doviezt|priveziem|dovoz|doprava|poslem|minut|km`,
+    servisovan*|servis|doveziem|doviezt|priveziem|dovoz|doprava|poslem|minut|km,
+    cena|info v`,
 });
 
 /** Returns the town where the item is, not where it was bought or can be sent. */

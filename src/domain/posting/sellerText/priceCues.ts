@@ -13,8 +13,9 @@ export const readPriceCue = createPhraseReader({
   /** What the item once cost, or costs in a shop. */
   former: `kupovan*|kupen*|zakupen*|koupen*|kupil|kupila|kupili|kupoval|kupovala|kupovali,
     kupn*|nakupn*|obstaravac*|povodn*|puvodn*|pov|pc|moc|rrp|katalogov*|bezn*, p . c,
-    stal|stala|stalo|stali|platil|platila|zaplatil|zaplatila|dal|dala|bola|bolo|predtym,
+    stal|stala|stalo|stali|platil|platila|zaplatil|zaplatila|dal|dala|bola|bolo|boli|predtym,
     nov* stoji|stoja|vyjde|okolo|cca|od, nov* sa predava|predavaju, cena noveho|novej|novych,
+    nov* original|diel|kus|model stoji|vyjde,
     obchode|obchodoch|predajni|eshope|alze|hodnote|hodnota|hodnotu,
     bought|paid|originally|was|retail|worth|cost, original price,
     vysiel|vysla|vyslo|vysli|trhov*|obchodn*|odporucan*, faktura|blocek na|za, s cenou`,
@@ -22,10 +23,10 @@ export const readPriceCue = createPhraseReader({
     kurier|kurierom|doprava|dopravu|dovoz|doveziem|priveziem|donesiem|dorucenie,
     poslem|zaslem|poslat|zaslanie|balne|shipping|postage|delivery,
     zaloha|zalohu|kaucia|kauciu|depozit|deposit|provizia|energie|inkaso|naklady,
-    poplatok|poplatky|splatka|splatky|splatku|akontacia|fond|poistka|pzp,
+    poplatok|poplatky|splatka|splatky|splatku|akontacia|hypoteka|leasing|fond|poistka|pzp,
     zlava|zlavu|zlavou|zlavim|usetrite|priplatok|doplatok|doplatkom,
     cena na|v|pri|pred, pri rychlom|odbere|kupe, rezervacia|rezervaciu,
-    vymenen*|menen*|vymene|servis|montaz,
+    vymenen*|menen*|vymene|servis|montaz|demontaz,
     oprava|opravu|investicia|investicie|investovan*|investoval|pridam|prihodim|dokupit,
     znizen*|zlacnen*|zlavnen* z|zo`,
   /** Phrases that contain a cue word without its meaning. */
@@ -33,7 +34,7 @@ export const readPriceCue = createPhraseReader({
      bezn* znamky|stopy|opotrebenie|pouzivan*|nosen*,
     hern*|stoln*|k|do|mini|kancelarsk*|gaming|predam pc, pc zostava|zostavu|stol|stolik|monitor|skrinka|hry|hra,
     na opravu, vratane postovneho|posty|dopravy, s postou,
-    moc pekn*, bola|bolo pouzivan*|nosen*`,
+    moc pekn*, bola|bolo|boli pouzivan*|nosen*`,
 });
 
 /** Words after an amount that say what it is the price of. */
@@ -48,7 +49,7 @@ export const readNeutralWord = createPhraseReader({
   neutral: `za|po|na|je|len|iba|uz|a|aj|s|so|v|vo|z|zo|alebo|cca|asi|tak,
     prosim|funguje|ide, bez problemov|vady|chyby|skrabancov|poskodenia, for|is|only,
     pevn*|pevne|konecn*|dohodou|symbolick*|mesacn*|mesacne|kus|ks|par|sadu|sada,
-    komplet|vsetko|vsetky|cel*|bytu|domu|pozemku|auta|dph|xs|m|l|xl|xxl,
+    komplet|vsetko|vsetky|oba|obe|obidva|obidve|cel*|bytu|domu|pozemku|auta|dph|xs|m|l|xl|xxl,
     plne|funkcn*|stav|stave|top|super|velmi|dobr*|vyborn*|pekn*|zaruke|zaruka,
     ciern*|biel*|siv*|hned*|cerven*|modr*|zelen*|zlt*|ruzov*`,
 });
