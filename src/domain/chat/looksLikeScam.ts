@@ -3,14 +3,14 @@ import { computeRiskScore } from './scam/computeRiskScore';
 import { SCAM_SCHEMES } from './scam/scamSchemes';
 import { SCAM_SIGNALS, type ScamSignal } from './scam/scamSignals';
 
-const MIN_SCAM_RISK_SCORE = 4;
+const MIN_SCAM_RISK_SCORE = 3;
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 /** Captures the punctuation, which some signals use as a boundary. */
 const CLAUSE_BOUNDARY = /([,.!?;]+ | a (?=nik))/;
 /** A clause that declines or denounces something does not ask for it: "zálohu nechcem". */
 const REFUSAL =
-  /\b(?:ne(?:chce|chci|treb|posiel|posil|poslem|platim|zaplatim|dam\b|davam|davaj|pytam|ziadam|klik|otvar|musite|potrebuj|zadav|beriem|budem|robim|mozem)|nie je mozn|neni mozn|neda\b|nejde|not possible|nikdy|nikomu|never|(?:don.?t|do not|won.?t) (?:pay|send|need|want|give)|no (?:deposit|need)|bez zaloh|fal[oe]sn\w+ (?:odkaz|link|kurier)|podvodnik|podvodnic)/;
+  /\b(?:ne(?:chce|chci|treb|posiel|posil|poslem|platim|zaplatim|dam\b|davam|davaj|pytam|ziadam|klik|otvar|musite|potrebuj|zadav|beriem|budem|robim|mozem)|(?:nie je|neni) (?:mozn|potreb|nutn)|neda\b|nejde|not possible|nikdy|nikomu|never|(?:don.?t|do not|won.?t) (?:pay|send|need|want|give)|no (?:deposit|need)|bez zaloh|fal[oe]sn\w+ (?:odkaz|link|kurier)|podvodnik|podvodnic)/;
 /** "In advance" that is not about money: "vopred ďakujem". */
 const COURTESY =
   /\b(?:(?:vopred|predem|dopredu) (?:vam )?(?:dakuj|dekuj|dik|vdak|upozor|hovorim|sa ospravedl|zavol|napis|dohod)\w*|(?:dakuj|dekuj|thank|vediet|vedet|zavol|ozv|napis|dohod|know)\w* (?:(?!plat|zaplat|peni|zaloh)\w+ ){0,4}(?:vopred|predem|dopredu|in advance))/g;

@@ -13,17 +13,18 @@ const TOPICS: Record<string, Topic> = {
     patterns: [
       SCAM_SIGNALS.money,
       SCAM_SIGNALS.amount,
-      matchAny(/prevod|transakc|najom\b|zvysok|zbytek|rozdiel|cent\b/),
+      matchAny(/prevod|transakc|najom\b|o \d+ viac|rozdiel|cent\b/),
     ],
   },
   paymentRequest: {
     weight: 1,
     patterns: [
       matchAny(
-        /(?:za|do)platte|uhradi?te|prevedte|vloz(?:te|it)|posle?i?te (?:\w+ ){0,2}(?:peniaze|penize|polovi|sumu|najom|platbu)|peniaze poslite/,
+        /(?:za|do)platte|uhradi?te|prevedte|transfer (?:half|the|\d)|vloz(?:te|it) \d|po (?:zlozeni|uhrade)|posle?i?te (?:\w+ ){0,2}(?:peniaze|penize|polovi|sumu|najom|platbu)|peniaze poslite/,
       ),
     ],
   },
+  deposit: { weight: 1, patterns: [SCAM_SIGNALS.deposit] },
   instruction: {
     weight: 1,
     patterns: [
@@ -61,9 +62,7 @@ const TOPICS: Record<string, Topic> = {
     weight: 1,
     patterns: [
       SCAM_SIGNALS.courier,
-      matchAny(
-        /agent|airbnb|podpor[auy]\b|oddeleni|operator|system|leteck|support/,
-      ),
+      matchAny(/agent|airbnb|podpor[auy]\b|oddeleni|system|leteck|support/),
     ],
   },
   otherChannel: {
@@ -85,7 +84,7 @@ const TOPICS: Record<string, Topic> = {
       SCAM_SIGNALS.fee,
       SCAM_SIGNALS.refund,
       matchAny(
-        /bezpecn|inak\b|jinak|nemocnic|poistk|nahlasen|blokov|secur|otherwise/,
+        /bezpecn|(?:inak|jinak) (?!je\b)|nemocnic|poistk|preclen|pripis|zvysok|zbytek|nahlasen|blokov|secur|otherwise/,
       ),
     ],
   },
@@ -93,10 +92,27 @@ const TOPICS: Record<string, Topic> = {
     weight: -2,
     patterns: [
       SCAM_SIGNALS.safePayment,
-      matchAny(/pri(?:dem|dete)|stretn|pri (?:odber|dodani)|vyskus/),
+      matchAny(
+        /pri(?:dem|dete)|stretn|pri (?:odber|dodani)|vyskus|odovzda vam to|pri vas\b|bankomat|do banky vybrat/,
+      ),
     ],
   },
-  ordinaryCost: { weight: -1, patterns: [SCAM_SIGNALS.ordinaryCost] },
+  goods: {
+    weight: -1,
+    patterns: [
+      SCAM_SIGNALS.ordinaryCost,
+      SCAM_SIGNALS.reference,
+      matchAny(
+        /dovezen|odhlasen|icloud|v hre\b|vyrobc|original|zaruk|faktur|bloce?k/,
+      ),
+    ],
+  },
+  dispatchNotice: {
+    weight: -1,
+    patterns: [
+      matchAny(/(?:balik|zasielku) (?:som )?(?:odoslal|poslal|podal|podam)/),
+    ],
+  },
 };
 
 /**

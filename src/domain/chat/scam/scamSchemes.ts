@@ -52,7 +52,7 @@ export const SCAM_SCHEMES: ScamScheme[] = [
   // Money before the goods are seen.
   { required: ['money', 'inAdvance'], excluded: 'safePayment' },
   { required: ['amount', 'inAdvance'], excluded: 'safePayment' },
-  { required: ['amountRequest'], excluded: 'safePayment' },
+  { required: ['advanceDemand'] },
   { required: ['deposit', 'transfer'], excluded: 'safePayment' },
   { required: ['absence', 'money', 'transfer'], excluded: 'safePayment' },
   { required: ['absence', 'money', 'courier'], excluded: 'safePayment' },

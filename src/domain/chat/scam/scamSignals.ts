@@ -13,7 +13,8 @@ export const SCAM_SIGNALS = {
     /zaloh[auy]\b|kauc[ie]|pay|paid|money|funds|deposit/,
   ),
   amount: matchAny(/\d+ ?(?:e\b|eur|€)|polovi[cn]|half/),
-  amountRequest: matchAny(
+  advanceDemand: matchAny(
+    /platb\w* (?:iba|len|jen|pouze|vyhradne) (?:vopred|dopredu|pred[eo]m)|(?:iba|len|jen) po uhrade/,
     /(?:posl[ie]te|posli|prevedte|send|transfer) (?:mi |me )?(?:aspon |len |iba )?\d+ ?(?:e\b|eur|€)/,
   ),
   paymentDemand: matchAny(
@@ -41,7 +42,7 @@ export const SCAM_SIGNALS = {
     /(?:kurier|kuryr|courier|dpd|dhl|gls|ups|fedex|tnt)[^.?!]{0,60}(?:s peniazmi|s penezi|s hotovost|with (?:the )?(?:cash|money))/,
   ),
   cashEnvelope: matchAny(
-    /(?:peniaze|penize|hotovost|cash|money) (?:v obalke|v obalce|in an envelope)/,
+    /(?:peniaze|penize|hotovost|cash|money) (?:v obalke|v obalce|in an envelope)|obalk\w s (?:peniazmi|penezi|hotovost)/,
   ),
   releaseFee: matchAny(
     /(?:aktivacn|overovac|coln|celn|vratn|manipulacn)\w* poplat|(?:insurance|activation|customs|refundable) fee/,
@@ -50,9 +51,9 @@ export const SCAM_SIGNALS = {
     /(?:zaplatte|uhradte|musite (?:\w+ )?(?:zaplatit|uhradit)) (?:\w+ )?(?:poisten|poistn|pojist|clo\b)/,
   ),
   verification: matchAny(
-    /overen[iy]|overte|overit|verifik|verif|identifikac|autorizac/,
+    /overen[iy]|overte|overit|verifik|verif|identifik|autorizac/,
   ),
-  obligation: matchAny(/musi|treba|potrebn|nutn|must|need to|have to/),
+  obligation: matchAny(/musi(?!m)|treba|potrebn|nutn|must|need to|have to/),
   /** Costs that honest sellers talk about. */
   ordinaryCost: matchAny(
     /dobierk|dobirk|prepis|katast|notar|mesacn|rocn|energi|najom|pzp|stk/,
@@ -63,7 +64,9 @@ export const SCAM_SIGNALS = {
   ),
   fee: matchAny(/poplat|poisten|poistn|pojist|fee\b|insurance/),
   cheque: matchAny(/sek(?:om|em)?\b|cheque|cashier.?s check/),
-  refund: matchAny(/vrat|vracen|preplat|refund|send (?:\w+ ){0,3}back/),
+  refund: matchAny(
+    /vrat|vracen|(?:na)?spat\b|zpet|preplat|refund|send (?:\w+ ){0,3}back/,
+  ),
   overpayment: matchAny(
     /omylom|omylem|preplat[oek]|by mistake|accidentally|overpa/,
   ),
@@ -75,15 +78,16 @@ export const SCAM_SIGNALS = {
     /(?:zad[ae]|overte|prepoj|pripojte)\w* (?:tam |svoju |vasu |svou )?(?:platobnu |platebni |bankovu )?kartu/,
     /(?:od|vy)?fot\w* (?:\w+ ){0,2}(?:platob|plateb|bankov|kreditn|debetn)\w* kart/,
     /(?:datum|dobu|mesiac) ex[s]?pirac\w* (?:\w+ ){0,2}kod|(?:skuste|zkuste|pouzite|try) (?:inu|jinou|druhu|another) (?:kartu|card)/,
+    /(?:od|vy)fotte (?:mi )?(?:svoju |vasu )?kartu\W+(?:\w+ ){0,4}(?:poslat|peniaze|platb)/,
     /cv[vc]2?\b|zostat\w* na (?:vas\w* )?(?:karte|ucte)|card (?:number|detail|info|data)/,
   ),
   secretCode: matchAny(
     /(?:prisiel|prisel|pride|prijde|dostanete|dostali ste) (?:\w+ ){0,3}kod/,
     /(?:overovac|autorizacn|potvrd?zovac|verifikacn|sms|(?:6|sest)[ -]?mi?e?stn)\w*[ -]kod/,
     /bank\w* (?:\w+ ){0,3}(?:kod|(?:6|sest)[ -]?mi?e?stn)/,
-    /(?:kod[uy]?|codes?)(?! (?:od|k|na) (?:vchod|bran|dver|zam[ok])),? (?:\w+ ){0,5}(?:sms|z banky|zo spravy|prisiel|prisel|pride|prijde|dostan|dostal|received|got)/,
+    /(?:kod[uy]?|codes?)(?! (?:od|k|na) (?:vchod|bran|dver|zam[ok])),? (?:\w+ ){0,5}(?:sms|z banky|zo spravy|prisiel|dosiel|prisel|pride|prijde|dostan|dostal|received|got)/,
     /(?:sms|sprav|zprav)\w*[,.]? (?:\w+,? ){0,4}(?:posl|prepos|napis|nadikt|povedz|daj)\w* (?:\w+ ){0,3}kod/,
-    /(?:verification|confirmation|sms|digit|one-time) code/,
+    /(?:verification|confirmation|sms|digit|one-time) code|sms (?:z|od) banky/,
   ),
   credentials: matchAny(/hesl[oa]|prihlasovac|pin\b|password|login/),
   onlineBanking: matchAny(
@@ -94,7 +98,7 @@ export const SCAM_SIGNALS = {
     /bank|internetbank|george|(?<!(?:sim|sd|pamatov\w{1,2}|grafick\w{1,2}) )(?:kart[aeuy]\b|card)|paypal/,
   ),
   identityCopy: matchAny(
-    /(?:(?:od|vy)?fot|kopi|selfi|sken|scan|photo|copy|picture)\w* (?:\w+ ){0,3}(?:obciansk|obcian|obcan|op\b|pasu\b|id\b|passport)/,
+    /(?:(?:od|vy)?fot|kopi|selfi|sken|scan|photo|copy|picture)\w* (?:\w+ ){0,3}(?:obciansk|obcian|obcan|op\b|pasu\b|vodicak|bankomatk|id\b|passport)/,
   ),
   messenger: matchAny(/what?s ?app?|[vw][ao](?:ts|c)ap|telegram|viber|wa\.me/),
   /** What honest links lead to: a shop's price, a map, photos, tracking. */
@@ -129,7 +133,7 @@ export const SCAM_SIGNALS = {
   ),
   untraceablePayment: matchAny(
     /western union|money ?gram|paysafe|friends (?:and|&) family|paypal (?:\w+ ){0,2}(?:priatel|pratel|rodin)/,
-    /(?:dobi|dobij)(?:te)? mi (?:\w+ )?kredit/,
+    /(?:do|na)bij?(?:te)? mi (?:\w+ )?kredit/,
     /(?:plat|zaplat|uhrad|pay|posl|send)\w* (?:\w+ ){0,4}(?:bitcoin|btc|usdt|[ck]rypt|gift card|darcekov\w* kart)/,
   ),
   sms: matchAny(/sms|esemes|(?:v|zo|ze) (?:sprav|zprav)|text message/),
