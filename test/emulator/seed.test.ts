@@ -27,7 +27,7 @@ test('stores a file for every photo of every listing', async () => {
 
   const { docs } = await db.collection('listings').get();
   const storedIds = mediaStore.put.mock.calls.map(([, file]) => file.photoId);
-  expect(docs).toHaveLength(100);
+  expect(docs).toHaveLength(109);
   expect(storedIds.sort()).toEqual(
     docs.flatMap(listing => listing.get('photoIds')).sort(),
   );
@@ -47,7 +47,7 @@ test('finishes after an interrupted run', async () => {
 
   await seedProject(app, mediaStore);
 
-  expect((await db.collection('listings').get()).size).toBe(100);
+  expect((await db.collection('listings').get()).size).toBe(109);
 });
 
 test('keeps changed data on a second run', async () => {
