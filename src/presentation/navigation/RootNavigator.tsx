@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 
+import { SheetHost } from '../components/common/SheetHost';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { CharityScreen } from '../screens/charity/CharityScreen';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
@@ -46,7 +46,7 @@ export const RootNavigator = (): ReactNode => {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Search" component={SearchScreen} />
@@ -70,7 +70,7 @@ export const RootNavigator = (): ReactNode => {
             <Stack.Screen name="SignIn" component={SignInScreen} />
           </Stack.Group>
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 };

@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -14,6 +15,7 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { GUTTER, RADIUS } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
+import { registerOpenSheet } from './SheetHost';
 import { Typography } from './Typography';
 
 interface Props {
@@ -53,19 +55,36 @@ export const Sheet = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const bottomPadding = { paddingBottom: insets.bottom + GUTTER };
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // The library leaves a sheet on screen if it unmounts before its opening animation.
+    return () => modal?.dismiss();
   }, []);
+  useEffect(registerOpenSheet, []);
+  // A link or a notification can open another screen, which the sheet would cover.
+  useEffect(
+    () => navigation.addListener('blur', () => onClose()),
+    [navigation, onClose],
+  );
   useHardwareBack(onClose);
+
+  // `onDismiss` also fires after an unmount, when `onClose` would close the next sheet.
+  const handleDismiss = (): void => {
+    if (modalRef.current) {
+      onClose();
+    }
+  };
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -83,6 +102,7 @@ export const Sheet = ({
         <View
           role="dialog"
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.content, !footer && bottomPadding]}
         >
           <View style={styles.titleRow}>
