@@ -75,6 +75,7 @@ export const TownPicker = ({ hint, onSelect, onClose }: Props): ReactNode => {
           />
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
             contentContainerStyle={styles.list}
           >
             <DevicePositionButton
