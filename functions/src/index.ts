@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 
-import { bindModelSecret } from './ai/model/bindModelSecret';
 import { createChatCompletionsModel } from './ai/model/chatCompletionsModel';
 import { readModelConfig } from './ai/model/modelConfig';
 import { createFunctions } from './createFunctions';
@@ -12,11 +11,9 @@ if (existsSync('.env')) {
 }
 const modelConfig = readModelConfig(process.env);
 
-const functions = createFunctions({
+module.exports = createFunctions({
   model: modelConfig && createChatCompletionsModel(modelConfig),
   // The operator passes a PushSender and a MediaRemover here. See docs/release.md.
   pushSender: null,
   mediaRemover: null,
 });
-
-module.exports = modelConfig ? bindModelSecret(functions) : functions;

@@ -12,6 +12,8 @@ export interface ModelRequest {
 
 export interface LanguageModel {
   supportsImages: boolean;
+  /** The Secret Manager secrets that it needs. Only the AI callables receive them. */
+  secretNames?: string[];
   /** Rejects with a DomainError of code `unavailable` on any failure. */
   generateText(request: ModelRequest): Promise<string>;
 }

@@ -7,17 +7,23 @@ import { askAssistant } from './askAssistant';
 import { describeListing } from './describeListing';
 import { interpretQuery } from './interpretQuery';
 
-export const createAiFunctions = (context: ServerContext): CloudFunctions => ({
-  [askAssistantContract.name]: defineCallable(
-    askAssistantContract,
-    (request, caller) => askAssistant(context, request, caller),
-  ),
-  [describeListingContract.name]: defineCallable(
-    describeListingContract,
-    (request, caller) => describeListing(context, request, caller),
-  ),
-  [interpretQueryContract.name]: defineCallable(
-    interpretQueryContract,
-    (request, caller) => interpretQuery(context, request, caller),
-  ),
-});
+export const createAiFunctions = (context: ServerContext): CloudFunctions => {
+  const options = { secrets: context.model?.secretNames ?? [] };
+  return {
+    [askAssistantContract.name]: defineCallable(
+      askAssistantContract,
+      (request, caller) => askAssistant(context, request, caller),
+      options,
+    ),
+    [describeListingContract.name]: defineCallable(
+      describeListingContract,
+      (request, caller) => describeListing(context, request, caller),
+      options,
+    ),
+    [interpretQueryContract.name]: defineCallable(
+      interpretQueryContract,
+      (request, caller) => interpretQuery(context, request, caller),
+      options,
+    ),
+  };
+};

@@ -1,6 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import {
   type CallableFunction,
+  type CallableOptions,
   type FunctionsErrorCode,
   HttpsError,
   onCall,
@@ -28,8 +29,9 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 export const defineCallable = <Request, Response>(
   contract: CallableContract<Request, Response>,
   handleRequest: (request: Request, caller: Caller) => Promise<Response>,
+  options: Pick<CallableOptions, 'secrets'> = {},
 ): CallableFunction<unknown, Promise<Response>> =>
-  onCall(async call => {
+  onCall(options, async call => {
     try {
       const parsed = contract.requestSchema.safeParse(call.data);
       if (!parsed.success) {

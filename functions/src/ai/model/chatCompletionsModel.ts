@@ -83,6 +83,7 @@ export const createChatCompletionsModel = (
   config: ModelConfig,
 ): LanguageModel => ({
   supportsImages: config.supportsImages,
+  secretNames: ['MODEL_API_KEY'],
   generateText: async request => {
     try {
       return getCompletionText(await fetchCompletion(config, request));
