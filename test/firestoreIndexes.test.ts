@@ -41,6 +41,7 @@ test.each([
   ['reports', 'state ==, createdAt asc'],
   ['reports', 'listingId =='],
   ['reports', 'reporterId =='],
+  ['reports', 'reporterId ==, createdAt >, createdAt desc'],
   ['charityRounds', 'month desc'],
   ['charityRounds', 'month <=, month desc'],
   ['charityRounds', 'state !='],
