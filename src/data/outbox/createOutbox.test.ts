@@ -140,3 +140,29 @@ it('keeps the intact entries beside a damaged one', async () => {
   await flushPromises();
   expect(getSentTexts()).toEqual(['intact']);
 });
+
+it('saves the removal of a delivered entry before a settle handler runs', async () => {
+  const { outbox, storage, enqueueAll } = await startOutbox();
+  const readSavedEntries = jest.fn(
+    () => JSON.parse(storage.items.get(outboxRecord.key)).state,
+  );
+  outbox.onSettled(readSavedEntries);
+  await enqueueAll(buildMessage('first'));
+  expect(readSavedEntries).toHaveReturnedWith([]);
+});
+
+it('keeps the saved entries through a start that cannot read them', async () => {
+  const storage = await saveOfflineMessages('saved');
+  const unreadOutbox = createOutbox({
+    storage: { ...storage, getItem: () => Promise.reject(new Error('locked')) },
+    crashReporter: { reportError: jest.fn() },
+  });
+  await expect(unreadOutbox.load()).rejects.toThrow('locked');
+  await expect(
+    unreadOutbox.enqueue('anna', buildMessage('refused')),
+  ).rejects.toMatchObject({ code: 'storageReadFailed' });
+
+  const { getSentTexts } = await startOutbox({ storage });
+  await flushPromises();
+  expect(getSentTexts()).toEqual(['saved']);
+});

@@ -14,9 +14,8 @@ import type {
 } from '../../domain/ports/devicePorts';
 import {
   buildLenientArraySchema,
+  createRecordStorage,
   type DeviceRecord,
-  readRecord,
-  writeRecord,
 } from '../../domain/storage/deviceRecord';
 import { getQueueKey, hasTypedInput } from './queuePolicy';
 
@@ -39,17 +38,27 @@ export const createOutbox = ({
   senders,
   crashReporter,
 }: OutboxDependencies): Outbox => {
+  const recordStorage = createRecordStorage(storage, outboxRecord);
   let entries: OutboxEntry[] = [];
   let connection = { userId: null as string | null, isOnline: false };
   /** Entries that are being saved, being sent, or waiting to reconnect. */
   const busyEntryIds = new Set<string>();
+  /** Entries that are still listed while their removal is being saved. */
+  const settlingEntryIds = new Set<string>();
   const changeHandlers = new Set<() => void>();
   const settleHandlers = new Set<(entry: OutboxEntry) => void>();
 
-  const saveEntries = (nextEntries: OutboxEntry[]): Promise<void> => {
+  const writeEntries = (): Promise<void> =>
+    recordStorage.write(entries.filter(({ id }) => !settlingEntryIds.has(id)));
+
+  const setEntries = (nextEntries: OutboxEntry[]): void => {
     entries = nextEntries;
     changeHandlers.forEach(handler => handler());
-    return writeRecord(storage, outboxRecord, entries);
+  };
+
+  const saveEntries = (nextEntries: OutboxEntry[]): Promise<void> => {
+    setEntries(nextEntries);
+    return writeEntries();
   };
 
   // A lost write here only repeats an idempotent send after a restart.
@@ -68,7 +77,13 @@ export const createOutbox = ({
       ),
     );
 
-  const settleEntry = (entry: OutboxEntry): void => {
+  const settleEntry = async (entry: OutboxEntry): Promise<void> => {
+    // Handlers delete the entry's photo files, and a replay would fail without
+    // them. The removal is therefore saved before any handler runs.
+    settlingEntryIds.add(entry.id);
+    await writeEntries().catch(crashReporter.reportError);
+    settlingEntryIds.delete(entry.id);
+
     // The entry is gone when the user signed out while it was being sent.
     if (entries.some(({ id }) => id === entry.id)) {
       settleHandlers.forEach(handler => handler(entry));
@@ -100,16 +115,13 @@ export const createOutbox = ({
       failure !== null && (failure.code === 'offline' || !connection.isOnline);
     if (isConnectionLost) {
       await new Promise(resolve => setTimeout(resolve, RECONNECT_DELAY_MS));
-    }
-    busyEntryIds.delete(entry.id);
-
-    if (isConnectionLost) {
-      sendQueueHeads();
     } else if (failure && hasTypedInput(entry.operation)) {
       setFailure(entry.id, failure);
     } else {
-      settleEntry({ ...entry, failure });
+      await settleEntry({ ...entry, failure });
     }
+    busyEntryIds.delete(entry.id);
+    sendQueueHeads();
   };
 
   const sendQueueHeads = (): void => {
@@ -131,7 +143,7 @@ export const createOutbox = ({
 
   return {
     load: async () => {
-      entries = (await readRecord(storage, outboxRecord)) ?? [];
+      entries = (await recordStorage.read()) ?? [];
     },
     setConnection: nextConnection => {
       connection = nextConnection;
@@ -149,16 +161,19 @@ export const createOutbox = ({
       try {
         await saveEntries([...entries, entry]);
       } catch (error) {
-        removeEntry(entry.id);
+        await saveEntries(entries.filter(({ id }) => id !== entry.id));
         throw error;
       } finally {
         busyEntryIds.delete(entry.id);
+        sendQueueHeads();
       }
-      sendQueueHeads();
     },
     retry: entryId => setFailure(entryId, null),
     discard: removeEntry,
-    clear: () => updateEntries([]),
+    clear: () => {
+      setEntries([]);
+      recordStorage.remove().catch(crashReporter.reportError);
+    },
     getEntries: () => entries,
     onChange: handler => {
       changeHandlers.add(handler);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ID_PATTERN } from './ids';
 import { LIMITS } from './limits';
+import { timeSchema } from './time';
 
 export const MIN_CAUSE_COUNT = 2;
 export const MAX_CAUSE_COUNT = 8;
@@ -44,7 +45,7 @@ export const charityRoundSchema = z.object({
   month: monthSchema,
   causes: z.array(causeSchema),
   state: z.enum(['upcoming', 'voting', 'closed']),
-  closesAt: z.number(),
+  closesAt: timeSchema,
   /** Null until a moderator enters it. */
   amountCents: z.number().nullable(),
   /** Vote counts by cause id. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { photoSchema } from './photo';
+import { timeSchema } from './time';
 
 /** How long a conversation stays readable after its `closedAt`. */
 export const CONVERSATION_RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
@@ -11,14 +12,14 @@ export const messageSchema = z.object({
   text: z.string(),
   /** Also null once the sender has deleted the account. */
   photo: photoSchema.nullable(),
-  sentAt: z.number(),
+  sentAt: timeSchema,
 });
 export type Message = z.infer<typeof messageSchema>;
 
 export const readMarkerSchema = z.object({
   /** The reader's user id. */
   id: z.string(),
-  readAt: z.number(),
+  readAt: timeSchema,
 });
 export type ReadMarker = z.infer<typeof readMarkerSchema>;
 
@@ -36,11 +37,11 @@ export const conversationSchema = z.object({
   lastMessage: messageSchema
     .pick({ id: true, senderId: true, text: true })
     .extend({ hasPhoto: z.boolean() }),
-  lastMessageAt: z.number(),
+  lastMessageAt: timeSchema,
   unreadBuyer: z.number(),
   unreadSeller: z.number(),
-  createdAt: z.number(),
-  closedAt: z.number().nullable(),
+  createdAt: timeSchema,
+  closedAt: timeSchema.nullable(),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { timeSchema } from './time';
+
 export const ERROR_CODES = [
   'offline',
   'permissionDenied',
@@ -15,6 +17,7 @@ export const ERROR_CODES = [
   'invalidImage',
   'uploadFailed',
   'mediaStoreMissing',
+  'storageReadFailed',
   'storageWriteFailed',
   'unknown',
 ] as const;
@@ -38,7 +41,7 @@ export class DomainError extends Error {
 /** The serializable part of an error. */
 export const failureSchema = z.object({
   code: z.enum(ERROR_CODES),
-  retryAt: z.number().nullable(),
+  retryAt: timeSchema.nullable(),
 });
 export type Failure = z.infer<typeof failureSchema>;
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { timeSchema } from './time';
+
 export const CATEGORIES = [
   'electronics',
   'furniture',
@@ -61,8 +63,8 @@ export const listingSchema = listingContentSchema.extend({
   sellerId: z.string(),
   status: z.enum(LISTING_STATUSES),
   hiddenReason: z.enum(REPORT_REASONS).nullable().default(null),
-  createdAt: z.number(),
-  updatedAt: z.number(),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
 });
 export type Listing = z.infer<typeof listingSchema>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from './limits';
 import { REPORT_REASONS } from './listing';
+import { timeSchema } from './time';
 
 /** What a reporter fills in. Each message is a translation key. */
 export const reportContentSchema = z.object({
@@ -19,7 +20,7 @@ export const reportSchema = reportContentSchema.extend({
   reporterId: z.string(),
   /** Absent until a trigger sets it. */
   state: z.enum(['open', 'actioned', 'dismissed']).default('open'),
-  createdAt: z.number(),
+  createdAt: timeSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
 

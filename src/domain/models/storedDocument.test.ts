@@ -18,3 +18,8 @@ it('skips missing and malformed documents', () => {
   ]);
   expect(users.map(user => user.id)).toEqual(['anna']);
 });
+
+it('ignores a stored field named id', () => {
+  const snapshot = buildSnapshot('anna', { id: 'boris' });
+  expect(parseDocument(userSchema, snapshot).id).toBe('anna');
+});

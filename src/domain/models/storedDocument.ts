@@ -24,11 +24,11 @@ export const parseDocument = <Model>(
   if (!storedFields) {
     return null;
   }
-  const fields: Record<string, unknown> = { id: snapshot.id };
+  const fields: Record<string, unknown> = {};
   for (const [name, value] of Object.entries(storedFields)) {
     fields[name] = isTimestamp(value) ? value.toMillis() : value;
   }
-  return schema.safeParse(fields).data ?? null;
+  return schema.safeParse({ ...fields, id: snapshot.id }).data ?? null;
 };
 
 /** Skips malformed documents, so that one of them cannot fail a whole list. */

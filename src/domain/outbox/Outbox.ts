@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { failureSchema } from '../models/errors';
+import { timeSchema } from '../models/time';
 import type { Unsubscribe } from '../ports/subscription';
 import {
   markConversationReadSchema,
@@ -16,7 +17,7 @@ import {
 export const outboxEntrySchema = z.object({
   id: z.string(),
   userId: z.string(),
-  createdAt: z.number(),
+  createdAt: timeSchema,
   /** Null while the entry is pending. */
   failure: failureSchema.nullable(),
   operation: z.discriminatedUnion('kind', [

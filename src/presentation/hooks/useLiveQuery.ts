@@ -49,10 +49,15 @@ export const useLiveQuery = <Data>(
   useEffect(() => {
     const listener = latestArguments.current;
     setError(null);
-    return listener.subscribe?.({
-      next: value => queryClient.setQueryData(listener.queryKey, value),
-      error: setError,
-    });
+    try {
+      return listener.subscribe?.({
+        next: value => queryClient.setQueryData(listener.queryKey, value),
+        error: setError,
+      });
+    } catch (subscribeError) {
+      // The SDK throws when an id from a link or a document is not a valid path.
+      setError(subscribeError);
+    }
   }, [listenerKey]);
 
   return { data, error, retry };

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useIsForeground } from '../hooks/useIsForeground';
@@ -9,15 +9,23 @@ import { usePhotoSync } from '../screens/posting/hooks/usePhotoSync';
 import { useSessionStore } from '../store/sessionStore';
 import { useOutboxSync } from './useOutboxSync';
 
+interface Props {
+  hasUnreadableRecord: boolean;
+}
+
+const PhotoSync = (): null => {
+  usePhotoSync();
+  return null;
+};
+
 /** Hosts the effects that run whichever screen is open. */
-export const BackgroundTasks = (): null => {
+export const BackgroundTasks = ({ hasUnreadableRecord }: Props): ReactNode => {
   const { auth } = useServices().repositories;
   const isForeground = useIsForeground();
   const locateDevice = useLocateDevice();
 
   useOutboxSync();
   useFavoritesSync();
-  usePhotoSync();
   useNotifications();
 
   useEffect(
@@ -31,5 +39,6 @@ export const BackgroundTasks = (): null => {
     }
   }, [isForeground, locateDevice]);
 
-  return null;
+  // PhotoSync would delete the files that only an unreadable record refers to.
+  return hasUnreadableRecord ? null : <PhotoSync />;
 };

@@ -7,13 +7,23 @@ import {
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { Outbox } from '../../domain/outbox/Outbox';
+import type { Services } from '../context/ServicesContext';
 import { loadPersistedStores } from '../store/persistedStore';
 import { queryPersistence } from '../store/queryCache';
+import { showErrorToast } from '../store/toastStore';
 
-/** Loads what the device has saved, without the network. Returns true when that is done. */
-export const useStartup = (outbox: Outbox): boolean => {
+interface StartupState {
+  isLoaded: boolean;
+  hasUnreadableRecord: boolean;
+}
+
+/** Loads what the device has saved, without the network. */
+export const useStartup = ({
+  outbox,
+  crashReporter,
+}: Services): StartupState => {
   const [isLoaded, setIsLoaded] = useState(false);
+  const [hasUnreadableRecord, setHasUnreadableRecord] = useState(false);
 
   useEffect(
     () =>
@@ -31,13 +41,19 @@ export const useStartup = (outbox: Outbox): boolean => {
   }, []);
 
   useEffect(() => {
-    // A damaged query cache rejects after it has removed itself.
-    Promise.allSettled([
-      persistQueryClientRestore(queryPersistence),
-      loadPersistedStores(),
-      outbox.load(),
+    const handleReadError = (error: unknown): void => {
+      setHasUnreadableRecord(true);
+      crashReporter.reportError(error);
+      showErrorToast(error);
+    };
+    const recordLoads = [outbox.load(), ...loadPersistedStores()];
+    Promise.all([
+      ...recordLoads.map(load => load.catch(handleReadError)),
+      persistQueryClientRestore(queryPersistence).catch(
+        crashReporter.reportError,
+      ),
     ]).then(() => setIsLoaded(true));
-  }, [outbox]);
+  }, [outbox, crashReporter]);
 
   useEffect(
     () =>
@@ -45,5 +61,5 @@ export const useStartup = (outbox: Outbox): boolean => {
     [isLoaded],
   );
 
-  return isLoaded;
+  return { isLoaded, hasUnreadableRecord };
 };

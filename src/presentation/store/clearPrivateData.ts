@@ -1,3 +1,4 @@
+import { clearAllNotifications } from '../../domain/notifications/messageNotifier';
 import type { Services } from '../context/ServicesContext';
 import { resetPrivateStores } from './persistedStore';
 import { clearQueryCache } from './queryCache';
@@ -9,18 +10,14 @@ export const clearPrivateData = async ({
   notificationTray,
 }: Services): Promise<void> => {
   outbox.clear();
-  resetPrivateStores();
   await Promise.all([
+    resetPrivateStores(),
     clearQueryCache(),
     photoFiles
       .listIds()
       .then(localIds =>
         Promise.all(localIds.map(localId => photoFiles.remove(localId))),
       ),
-    notificationTray
-      .listDisplayed()
-      .then(notifications =>
-        notificationTray.cancel(notifications.map(({ id }) => id)),
-      ),
+    clearAllNotifications(notificationTray),
   ]);
 };

@@ -2,9 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import {
+  createRecordStorage,
   type DeviceRecord,
-  readRecord,
-  writeRecord,
 } from '../../domain/storage/deviceRecord';
 import { showErrorToast } from './toastStore';
 
@@ -17,7 +16,7 @@ interface PersistedStoreOptions<State> extends DeviceRecord<State> {
 interface Registration {
   options: PersistedStoreOptions<unknown>;
   load(): Promise<void>;
-  reset(): void;
+  reset(): Promise<void>;
 }
 
 const registrations = new Map<string, Registration>();
@@ -26,33 +25,44 @@ const registrations = new Map<string, Registration>();
 export const createPersistedStore = <State extends object>(
   options: PersistedStoreOptions<State>,
 ): UseBoundStore<StoreApi<State>> => {
+  const recordStorage = createRecordStorage(AsyncStorage, options);
   const store = create<State>(() => options.initialState);
   let savedState: State | null = null;
   store.subscribe(state => {
     if (state !== savedState) {
       savedState = state;
-      writeRecord(AsyncStorage, options, state).catch(showErrorToast);
+      recordStorage.write(state).catch(showErrorToast);
     }
   });
+  const setStateWithoutSaving = (state: State): void => {
+    savedState = state;
+    store.setState(state, true);
+  };
   registrations.set(options.key, {
     options,
-    load: async () => {
-      savedState =
-        (await readRecord(AsyncStorage, options)) ?? options.initialState;
-      store.setState(savedState, true);
+    load: async () =>
+      setStateWithoutSaving(
+        (await recordStorage.read()) ?? options.initialState,
+      ),
+    reset: () => {
+      setStateWithoutSaving({ ...options.initialState });
+      return recordStorage.remove();
     },
-    reset: () => store.setState({ ...options.initialState }, true),
   });
   return store;
 };
 
-export const loadPersistedStores = async (): Promise<void> => {
-  await Promise.all([...registrations.values()].map(({ load }) => load()));
-};
+export const listStoreRecords = (): DeviceRecord<unknown>[] =>
+  [...registrations.values()].map(({ options }) => options);
 
-export const resetPrivateStores = (): void =>
-  registrations.forEach(({ options, reset }) => {
-    if (options.isPrivate) {
-      reset();
-    }
-  });
+/** Returns one promise for each store. It rejects when the store's record is unreadable. */
+export const loadPersistedStores = (): Promise<void>[] =>
+  [...registrations.values()].map(({ load }) => load());
+
+export const resetPrivateStores = async (): Promise<void> => {
+  await Promise.all(
+    [...registrations.values()]
+      .filter(({ options }) => options.isPrivate)
+      .map(({ reset }) => reset()),
+  );
+};

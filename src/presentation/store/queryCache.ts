@@ -3,8 +3,10 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
+import { deserializeQueryCache } from './deserializeQueryCache';
 import { serializeQueryCache } from './serializeQueryCache';
 
+export const QUERY_CACHE_KEY = 'tumas.queryCache';
 const CACHE_FORMAT_VERSION = '1';
 const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
@@ -27,8 +29,9 @@ export const queryPersistence: PersistQueryClientOptions = {
   queryClient,
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
-    key: 'tumas.queryCache',
+    key: QUERY_CACHE_KEY,
     serialize: serializeQueryCache,
+    deserialize: deserializeQueryCache,
   }),
   buster: CACHE_FORMAT_VERSION,
   maxAge: CACHE_MAX_AGE_MS,

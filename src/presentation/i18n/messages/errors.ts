@@ -16,6 +16,8 @@ export const errors: Record<'sk' | 'en', Record<ErrorCode, string>> = {
     invalidImage: 'Tento súbor nie je fotka.',
     uploadFailed: 'Fotku sa nepodarilo nahrať.',
     mediaStoreMissing: 'Úložisko fotiek zatiaľ nie je nastavené.',
+    storageReadFailed:
+      'Uložené údaje sa nedajú načítať. Reštartujte alebo aktualizujte aplikáciu.',
     storageWriteFailed: 'Do telefónu sa nedá ukladať. Uvoľnite v ňom miesto.',
     unknown: 'Niečo sa pokazilo. Skúste to znova.',
   },
@@ -34,6 +36,8 @@ export const errors: Record<'sk' | 'en', Record<ErrorCode, string>> = {
     invalidImage: 'This file is not a picture.',
     uploadFailed: 'The photo could not be uploaded.',
     mediaStoreMissing: "Photo storage isn't set up yet.",
+    storageReadFailed:
+      'Cannot load your saved data. Restart or update the app.',
     storageWriteFailed: 'Cannot save to this phone. Free up some space.',
     unknown: 'Something went wrong. Try again.',
   },
