@@ -11,7 +11,6 @@ import type {
   ModelRequest,
 } from '../../../functions/src/serverPorts';
 import { DomainError } from '../../../src/domain/models/errors';
-import type { Language } from '../../../src/domain/models/language';
 import { writeAssistantAnswer } from './scriptedAssistant';
 import { writeDescription } from './scriptedDescription';
 import { writeInterpretation } from './scriptedInterpretation';
@@ -24,7 +23,7 @@ const writeAnswer = ({
 }: ModelRequest): string => {
   switch (instructions) {
     case LABEL_PHOTOS_INSTRUCTIONS:
-      return writePhotoLabels(images, input.language as Language);
+      return writePhotoLabels(images);
     case DESCRIBE_LISTING_INSTRUCTIONS:
       return writeDescription(input as DescriptionInput);
     case INTERPRET_QUERY_INSTRUCTIONS:

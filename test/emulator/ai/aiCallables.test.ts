@@ -105,14 +105,14 @@ describe.each(CALLABLES)(
   },
 );
 
-it('describes a listing with labels derived from the photo bytes', async () => {
+it('describes a listing with a labelled photo', async () => {
   const jpeg = await createNoiseImage(60, 80).jpeg().toBuffer();
   const { response } = await callAsNewUser(
     createGuest,
     describeListingContract,
     { ...DESCRIPTION_REQUEST, photos: [jpeg.toString('base64')] },
   );
-  expect(response.description).toContain('záber na výšku (60 × 80)');
+  expect(response.description).toContain('Viac uvidíte na fotke.');
 });
 
 it.each([
