@@ -87,12 +87,14 @@ test('check 5: Publish is disabled until the AI description is ticked or edited'
   const publishButton = getButton(page, 'Zverejniť');
   await openDetailsStep(page);
   await getButton(page, 'Napísať popis za mňa').click();
-  await expect(description).toHaveValue(/^Ponúkam: Kočík Cybex Balios/);
+  await expect(description).toHaveValue(/^Kočík Cybex Balios v zánovnom stave/);
   await getButton(page, 'Náhľad').click();
   await expect(publishButton).toBeDisabled();
   await page.reload();
   await expect(publishButton).toBeDisabled();
 
+  await getButton(page, 'Zobraziť popis').click();
+  await expect(checkbox).toBeInViewport();
   await checkbox.click();
   await expect(publishButton).toBeEnabled();
   await checkbox.click();
@@ -130,6 +132,15 @@ test('the seller gets their own text back after an AI description', async ({
   await getButton(page, 'Napísať popis za mňa').click();
   await getButton(page, 'Vrátiť môj text').click();
   await expect(getField(page, 'Popis')).toHaveValue(STROLLER_TEXT);
+});
+
+test('the checkbox of a new AI description scrolls into view on a small screen', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openDetailsStep(page);
+  await getButton(page, 'Napísať popis za mňa').click();
+  await expect(page.getByRole('checkbox')).toBeInViewport({ ratio: 1 });
 });
 
 test('a photo in an AI request has no metadata', async ({ page }) => {

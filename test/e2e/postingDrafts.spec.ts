@@ -131,6 +131,20 @@ test('a replaced photo keeps its file until the edit is stored', async ({
   await expectPhotoStatus(backend, photoIds[0], 404);
 });
 
+test('an edit sends its published photo to the AI', async ({
+  page,
+  backend,
+}) => {
+  const seller = await backend.createMember();
+  const { id } = await backend.createListing(seller);
+  await signIn(page, seller);
+  await page.goto(`/sell?editId=${id}`);
+  await getButton(page, 'Ďalej').click();
+  const request = page.waitForRequest(/describeListing$/);
+  await getButton(page, 'Napísať popis za mňa').click();
+  expect((await request).postDataJSON().data.photos).toHaveLength(1);
+});
+
 test('editing another listing keeps the draft', async ({ page, backend }) => {
   const seller = await startMemberDraft(page, backend);
   const { id } = await backend.createListing(seller);

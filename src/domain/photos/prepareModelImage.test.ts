@@ -1,24 +1,16 @@
 import sharp from 'sharp';
 
-import {
-  createFakeImageEncoder,
-  createFakePhotoFiles,
-} from '../../../test/support/photos/photoFakes';
+import { createFakeImageEncoder } from '../../../test/support/photos/photoFakes';
 import {
   createCameraJpeg,
   createNoiseImage,
   listMetadataKinds,
+  toDataUri,
 } from '../../../test/support/photos/testImages';
 import { prepareModelImage } from './prepareModelImage';
 
-const prepareBase64 = async source => {
-  const photoFiles = createFakePhotoFiles();
-  await photoFiles.write('photo', source);
-  return prepareModelImage(
-    { imageEncoder: createFakeImageEncoder(), photoFiles },
-    'photo',
-  );
-};
+const prepareBase64 = source =>
+  prepareModelImage(createFakeImageEncoder(), toDataUri(source));
 
 it('scales the long side down to 512 pixels', async () => {
   const base64 = await prepareBase64(

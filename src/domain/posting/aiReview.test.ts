@@ -1,10 +1,12 @@
 import { buildDraft, STROLLER_TEXT } from '../../../test/support/draftBuilders';
+import { buildListing } from '../../../test/support/listingBuilders';
 import {
   applyGeneratedText,
   needsAiReview,
   restoreOwnText,
   toggleAiCheck,
 } from './aiReview';
+import { createEditDraft, createRelistDraft } from './draft';
 import { getDescription } from './draftValues';
 import { buildListingWrite } from './listingWrites';
 
@@ -24,6 +26,21 @@ it("needs no review of the seller's own text", () => {
 
 it('needs a review of a generated text', () => {
   expect(needsAiReview(generatedDraft)).toBe(true);
+});
+
+describe.each([
+  ['an edit', createEditDraft],
+  ['a relisting', createRelistDraft],
+])('%s', (_name, createDraft) => {
+  const draft = createDraft(buildListing({ aiDescriptionUsed: true }));
+
+  it('needs no second review of the published AI text', () => {
+    expect(needsAiReview(draft)).toBe(false);
+  });
+
+  it('needs a review of a newly generated text', () => {
+    expect(needsAiReview(applyGeneratedText(draft, 'Iný text.'))).toBe(true);
+  });
 });
 
 it('accepts a tick as the review', () => {

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADIUS } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/useTheme';
 import { Typography } from '../common/Typography';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -22,31 +23,39 @@ export const FieldFrame = ({
   error,
   containerStyle,
   children,
-}: FieldFrameProps & { children: ReactNode }): ReactNode => (
-  <View style={[styles.frame, containerStyle]}>
-    <View style={styles.labelRow}>
-      <Typography variant="label" color="label">
-        {label}
-      </Typography>
-      {labelAccessory}
+}: FieldFrameProps & { children: ReactNode }): ReactNode => {
+  useAnnouncement(error);
+  return (
+    <View style={[styles.frame, containerStyle]}>
+      <View style={styles.labelRow}>
+        <Typography variant="label" color="label">
+          {label}
+        </Typography>
+        {labelAccessory}
+      </View>
+      {children}
+      {error !== undefined && (
+        <Typography variant="note" color="danger" role="alert">
+          {error}
+        </Typography>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Typography variant="caption" color="textSecondary">
+          {hint}
+        </Typography>
+      )}
     </View>
-    {children}
-    {error !== undefined && (
-      <Typography variant="note" color="danger" role="alert" aria-live="polite">
-        {error}
-      </Typography>
-    )}
-    {error === undefined && hint !== undefined && (
-      <Typography variant="caption" color="textSecondary">
-        {hint}
-      </Typography>
-    )}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   frame: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 4,
+  },
 });
 
 export const useFieldBoxStyles = createStylesHook(colors => ({

@@ -84,6 +84,8 @@ export const postingEn = {
     checked: 'I checked it.',
     reviewReason:
       'An AI wrote this text. Confirm or edit it before publishing.',
+    reviewRequired: 'An AI wrote the description. Check it before publishing.',
+    showText: 'Show the description',
     restore: 'Restore my text',
     offline:
       'The AI needs a connection. You can write the description yourself.',

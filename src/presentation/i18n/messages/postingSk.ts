@@ -87,6 +87,8 @@ export const postingSk = {
       'Názov, kategóriu, stav, váš text a najviac tri fotky pošleme umelej inteligencii (AI).',
     checked: 'Text je skontrolovaný.',
     reviewReason: 'Napísala ho AI, pred zverejnením ho potvrďte alebo upravte.',
+    reviewRequired: 'Popis napísala AI. Pred zverejnením ho skontrolujte.',
+    showText: 'Zobraziť popis',
     restore: 'Vrátiť môj text',
     offline: 'AI potrebuje pripojenie. Popis môžete napísať aj sami.',
     unavailable: 'AI je teraz nedostupná. Skúste to neskôr.',

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFailure } from '../../../../domain/models/errors';
+import { needsAiReview } from '../../../../domain/posting/aiReview';
 import type { Draft } from '../../../../domain/posting/draft';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
+import { Typography } from '../../../components/common/Typography';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatError } from '../../../i18n/formatFailure';
@@ -16,34 +18,55 @@ import { AiReviewCheckbox } from './AiReviewCheckbox';
 interface Props {
   draft: Draft;
   form: ListingForm;
+  /** Called when a newly generated text and its checkbox have been laid out. */
+  onAiTextLayout(): void;
 }
 
-export const DescriptionField = ({ draft, form }: Props): ReactNode => {
+export const DescriptionField = ({
+  draft,
+  form,
+  onAiTextLayout,
+}: Props): ReactNode => {
   const { t } = useTranslation('posting');
   const isOnline = useIsOnline();
   const { isWriting, error, writeDescription, restoreDescription } =
     useDescriptionWriter(draft, form);
   const isRateLimited = getFailure(error).code === 'rateLimited';
+  const [initialAiReview] = useState(draft.aiReview);
+
+  const handleLayout = (): void => {
+    if (draft.aiReview !== initialAiReview && needsAiReview(draft)) {
+      onAiTextLayout();
+    }
+  };
 
   return (
-    <View style={styles.section}>
+    <View onLayout={handleLayout} style={styles.section}>
       <FormTextField
         control={form.control}
         name="description"
         label={t('fields.description')}
         labelAccessory={
-          <Button
-            label={t('ai.write')}
-            icon="creation"
-            variant="outlined"
-            isCompact
-            isLoading={isWriting}
-            disabled={!isOnline}
-            onPress={writeDescription}
-            style={styles.writeButton}
-          />
+          <>
+            <Button
+              label={t('ai.write')}
+              icon="creation"
+              variant="outlined"
+              isCompact
+              isLoading={isWriting}
+              disabled={!isOnline}
+              onPress={writeDescription}
+              style={styles.writeButton}
+            />
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              style={styles.disclosure}
+            >
+              {t(isOnline ? 'ai.disclosure' : 'ai.offline')}
+            </Typography>
+          </>
         }
-        hint={t(isOnline ? 'ai.disclosure' : 'ai.offline')}
         multiline
       />
       {error && (
@@ -70,5 +93,6 @@ export const DescriptionField = ({ draft, form }: Props): ReactNode => {
 const styles = StyleSheet.create({
   section: { gap: 10 },
   writeButton: { flexShrink: 1, marginLeft: 'auto' },
+  disclosure: { width: '100%' },
   restoreButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -11,17 +11,24 @@ import { createStylesHook } from '../../../theme/useTheme';
 interface Props {
   step: DraftStep;
   action: ButtonAction & { disabled?: boolean };
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A step's scrolling content over the footer with its progress and main action. */
-export const StepLayout = ({ step, action, children }: Props): ReactNode => {
+export const StepLayout = ({
+  step,
+  action,
+  scrollViewRef,
+  children,
+}: Props): ReactNode => {
   const { t } = useTranslation('posting');
   const styles = useStyles();
   const stepNumber = DRAFT_STEPS.indexOf(step) + 1;
   return (
     <>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

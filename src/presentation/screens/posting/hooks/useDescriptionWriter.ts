@@ -1,20 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 
-import {
-  DESCRIBE_LISTING_LIMITS,
-  describeListingContract,
-} from '../../../../domain/models/callables/describeListing';
+import { describeListingContract } from '../../../../domain/models/callables/describeListing';
 import { LIMITS } from '../../../../domain/models/limits';
-import { prepareModelImage } from '../../../../domain/photos/prepareModelImage';
 import {
   applyGeneratedText,
   getOwnText,
   hasUneditedAiText,
   restoreOwnText,
 } from '../../../../domain/posting/aiReview';
-import { type Draft, listLocalIds } from '../../../../domain/posting/draft';
+import type { Draft } from '../../../../domain/posting/draft';
 import { getDescription } from '../../../../domain/posting/draftValues';
-import { type Services, useServices } from '../../../context/ServicesContext';
+import { prepareDescriptionPhotos } from '../../../../domain/posting/prepareDescriptionPhotos';
+import { useServices } from '../../../context/ServicesContext';
 import { getLanguage } from '../../../i18n/i18n';
 import { confirmDiscard } from '../confirmDiscard';
 import { updateDraft } from '../store/draftStore';
@@ -26,16 +24,6 @@ interface DescriptionWriter {
   writeDescription(): Promise<void>;
   restoreDescription(): Promise<void>;
 }
-
-const prepareModelImages = (
-  services: Services,
-  draft: Draft,
-): Promise<string[]> =>
-  Promise.all(
-    listLocalIds(draft.photos)
-      .slice(0, DESCRIBE_LISTING_LIMITS.maxPhotoCount)
-      .map(localId => prepareModelImage(services, localId)),
-  );
 
 export const useDescriptionWriter = (
   draft: Draft,
@@ -50,7 +38,7 @@ export const useDescriptionWriter = (
         category,
         condition,
         sellerText: getOwnText(draft).slice(0, LIMITS.descriptionMaxLength),
-        photos: await prepareModelImages(services, draft),
+        photos: await prepareDescriptionPhotos(services, draft.photos),
         language: getLanguage(),
         deviceId: await services.deviceInfo.getDeviceId(),
       });
@@ -71,6 +59,7 @@ export const useDescriptionWriter = (
     error: request.error,
     writeDescription: async () => {
       if (await form.trigger('title', { shouldFocus: true })) {
+        Keyboard.dismiss();
         // A callback passed here does not run once the seller has left the step.
         request.mutate(undefined, {
           onSuccess: ({ description }) => showGeneratedText(description),

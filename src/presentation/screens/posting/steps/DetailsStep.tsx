@@ -1,6 +1,6 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Draft } from '../../../../domain/posting/draft';
 import { listUnderstoodFields } from '../../../../domain/posting/draftValues';
@@ -28,6 +28,7 @@ export const DetailsStep = ({ draft }: { draft: Draft }): ReactNode => {
   const { t } = useTranslation('posting');
   const { listingId, sellerText, sellerValues } = draft;
   const form = useListingForm(draft);
+  const scrollViewRef = useRef<ScrollView>(null);
   const understoodFields = useMemo(
     () => listUnderstoodFields(sellerText),
     [sellerText],
@@ -40,6 +41,7 @@ export const DetailsStep = ({ draft }: { draft: Draft }): ReactNode => {
   return (
     <StepLayout
       step="details"
+      scrollViewRef={scrollViewRef}
       action={{
         label: t('showPreview'),
         onPress: form.handleSubmit(() => openStep(listingId, 'preview')),
@@ -65,7 +67,11 @@ export const DetailsStep = ({ draft }: { draft: Draft }): ReactNode => {
       </View>
       <View>
         <GiveawayField control={form.control} />
-        <DescriptionField draft={draft} form={form} />
+        <DescriptionField
+          draft={draft}
+          form={form}
+          onAiTextLayout={() => scrollViewRef.current?.scrollToEnd()}
+        />
       </View>
     </StepLayout>
   );

@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { needsAiReview } from '../../../../domain/posting/aiReview';
 import { type Draft, getPhotoKey } from '../../../../domain/posting/draft';
@@ -28,6 +28,7 @@ import { openStep, useDraftStore } from '../store/draftStore';
 export const PreviewStep = ({ draft }: { draft: Draft }): ReactNode => {
   const { t } = useTranslation('posting');
   const { listingId, photos } = draft;
+  const scrollViewRef = useRef<ScrollView>(null);
   const { mediaStore } = useServices();
   const isOnline = useIsOnline();
   const isGuest = useUserId() === null;
@@ -53,9 +54,14 @@ export const PreviewStep = ({ draft }: { draft: Draft }): ReactNode => {
   }
 
   const openDetailsStep = (): void => openStep(listingId, 'details');
+  const showDescriptionAction = {
+    label: t('ai.showText'),
+    onPress: () => scrollViewRef.current?.scrollToEnd(),
+  };
   return (
     <StepLayout
       step="preview"
+      scrollViewRef={scrollViewRef}
       action={{
         label: t(draft.kind === 'new' ? 'publish' : 'saveChanges'),
         onPress: () => publishDraft(fields),
@@ -67,7 +73,13 @@ export const PreviewStep = ({ draft }: { draft: Draft }): ReactNode => {
           !mediaStore,
       }}
     >
-      <AiReviewCheckbox draft={draft} />
+      {needsAiReview(draft) && (
+        <Notice
+          tone="warning"
+          body={t('ai.reviewRequired')}
+          actions={[showDescriptionAction]}
+        />
+      )}
       {isPaused && <Notice tone="warning" body={pauseMessage} />}
       {isPreparing && <Notice tone="tip" body={t('photos.preparing')} />}
       <PhotoNotices listingId={listingId} photos={photos} />
@@ -84,6 +96,7 @@ export const PreviewStep = ({ draft }: { draft: Draft }): ReactNode => {
             description={fields.description}
             onEdit={openDetailsStep}
           />
+          <AiReviewCheckbox draft={draft} />
           {(isGuest || !isOnline) && (
             <Notice
               tone="tip"
