@@ -14,6 +14,7 @@ import {
   openSearch,
   submitSearch,
 } from './support/searchActions';
+import { createUniqueWord } from './support/testBackend';
 
 const NOTHING_FOUND = 'Nič sme nenašli';
 
@@ -74,13 +75,20 @@ test('a mistyped word gets partial matches and a correction', async ({
   await expect(getCards(page)).toHaveText([/Kellys/]);
 });
 
-test('the AI rewords a submitted search without results', async ({ page }) => {
+test('the AI rewords a submitted search without results', async ({
+  page,
+  backend,
+}) => {
+  const word = await createSearchableListings(backend, [
+    { priceCents: 15000 },
+    { priceCents: 50000 },
+  ]);
   // The callable's 4 s timeout must not depend on the load of the emulator.
   await page.route('**/interpretQuery', route =>
     route.fulfill({
       json: {
         result: {
-          text: 'posteľ',
+          text: word,
           category: null,
           condition: null,
           minPriceCents: null,
@@ -91,13 +99,13 @@ test('the AI rewords a submitted search without results', async ({ page }) => {
     }),
   );
 
-  await openSearch(page, 'niečo na spanie do 200');
+  await openSearch(page, `niečo na ${createUniqueWord()} do 200`);
 
   await expect(
-    page.getByText('AI hľadanie upravila na „posteľ“'),
+    page.getByText(`AI hľadanie upravila na „${word}“`),
   ).toBeVisible();
   await expect(getQueryChip(page, 'do 200 €')).toBeVisible();
-  await expect(getCard(page, 'Manželská posteľ 180')).toBeVisible();
+  await expect(getCards(page)).toHaveText([/150\s€/]);
 });
 
 test('a saved search counts the listings added since it was last viewed', async ({

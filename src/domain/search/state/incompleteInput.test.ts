@@ -6,6 +6,8 @@ describe('isInputIncomplete', () => {
     'bicy',
     'bicyke',
     'horský bic',
+    'horský bici',
+    'bicykel stoličk',
     'bicykel d',
     'bicykel do 3',
     'auto do 1 ',

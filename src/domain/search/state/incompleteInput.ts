@@ -11,16 +11,16 @@ const getSearchText = (raw: string): string =>
 /** Returns an empty string when `raw` ends with whitespace. */
 const getLastWord = (raw: string): string => raw.split(/\s/).pop() ?? '';
 
+const hasCompletion = (raw: string): boolean =>
+  suggestCompletions(raw, 1).length > 0;
+
 /** Returns whether the next keystroke may still extend the last word or number. */
 export const isInputIncomplete = (raw: string): boolean => {
   const lastWord = getLastWord(raw);
-  const isUnknownSearchWord =
-    getSearchText(raw).endsWith(lastWord) && !isKnownWord(lastWord);
-  return (
-    TRAILING_NUMBER.test(raw) ||
-    isUnknownSearchWord ||
-    suggestCompletions(raw, 1).length > 0
-  );
+  const isPartialSearchWord =
+    getSearchText(raw).endsWith(lastWord) &&
+    (!isKnownWord(lastWord) || hasCompletion(lastWord));
+  return TRAILING_NUMBER.test(raw) || isPartialSearchWord || hasCompletion(raw);
 };
 
 /**

@@ -48,7 +48,11 @@ const findLowestPriceCents = async (
   return prices.length > 0 ? Math.min(...prices) : null;
 };
 
-const proposeChanges = async (
+/** An area keeps its town, from which distances are still measured. */
+const getWidestChanges = (part: FilterPart): Partial<SearchFilters> =>
+  part === 'area' ? { radiusKm: null } : getClearedFields(part);
+
+const findSmallestChanges = async (
   index: ListingIndex,
   criteria: SearchCriteria,
   part: FilterPart,
@@ -72,28 +76,28 @@ export const findRelaxations = async (
   query: ResolvedQuery,
   userOrigin: Position | null,
 ): Promise<Relaxation[]> => {
-  const keepIfEffective = async (
-    relaxation: Relaxation,
-  ): Promise<Relaxation[]> => {
-    const relaxedQuery = { ...query, ...relaxation.changes };
-    const isEffective =
+  const hasMatchesAfter = async (
+    changes: Partial<SearchFilters>,
+  ): Promise<boolean> => {
+    const relaxedQuery = { ...query, ...changes };
+    return (
       hasParts(relaxedQuery) &&
-      (await hasMatches(index, buildCriteria(relaxedQuery, userOrigin)));
-    return isEffective ? [relaxation] : [];
+      hasMatches(index, buildCriteria(relaxedQuery, userOrigin))
+    );
   };
 
   const criteria = buildCriteria(query, userOrigin);
+  const relaxPart = async (part: FilterPart): Promise<Relaxation[]> =>
+    (await hasMatchesAfter(getWidestChanges(part)))
+      ? [{ part, changes: await findSmallestChanges(index, criteria, part) }]
+      : [];
+
   const parts = listFilterParts(query);
-  const relaxationsByPart = await Promise.all(
-    parts.map(async part =>
-      keepIfEffective({
-        part,
-        changes: await proposeChanges(index, criteria, part),
-      }),
-    ),
-  );
-  const relaxations = relaxationsByPart.flat();
-  return relaxations.length === 0 && parts.length > 1
-    ? keepIfEffective({ part: 'allFilters', changes: NO_FILTERS })
-    : relaxations;
+  const relaxations = (await Promise.all(parts.map(relaxPart))).flat();
+  if (relaxations.length > 0 || parts.length <= 1) {
+    return relaxations;
+  }
+  return (await hasMatchesAfter(NO_FILTERS))
+    ? [{ part: 'allFilters', changes: NO_FILTERS }]
+    : [];
 };

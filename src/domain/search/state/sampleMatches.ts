@@ -11,22 +11,31 @@ export const MAX_SAMPLED_COUNT = 9;
 const TIERS: MatchTier[] = ['title', 'description'];
 const TIER_READ_BUDGET = 40;
 
+const sampleTier = async (
+  index: ListingIndex,
+  criteria: SearchCriteria,
+  tier: MatchTier,
+  pageSize: number,
+): Promise<Listing[]> => {
+  const stems = extractStems(criteria.text);
+  const { matches } = await searchTier(
+    index,
+    { criteria, stems, pageSize, readBudget: TIER_READ_BUDGET },
+    { ...INITIAL_CURSOR, tier },
+  );
+  return matches;
+};
+
 /** Reads the first `sizePerTier` title matches and description matches, on a small read budget. */
 export const sampleMatches = async (
   index: ListingIndex,
   criteria: SearchCriteria,
   sizePerTier: number,
 ): Promise<Listing[]> => {
-  const search = {
-    criteria,
-    stems: extractStems(criteria.text),
-    pageSize: sizePerTier,
-    readBudget: TIER_READ_BUDGET,
-  };
-  const results = await Promise.all(
-    TIERS.map(tier => searchTier(index, search, { ...INITIAL_CURSOR, tier })),
+  const matchesByTier = await Promise.all(
+    TIERS.map(tier => sampleTier(index, criteria, tier, sizePerTier)),
   );
-  return results.flatMap(({ matches }) => matches);
+  return matchesByTier.flat();
 };
 
 const sampleNewestMatches = (
@@ -36,11 +45,19 @@ const sampleNewestMatches = (
 ): Promise<Listing[]> =>
   sampleMatches(index, { ...criteria, sort: 'newest' }, sizePerTier);
 
+/** Reads the more expensive description tier only when no title matches. */
 export const hasMatches = async (
   index: ListingIndex,
   criteria: SearchCriteria,
-): Promise<boolean> =>
-  (await sampleNewestMatches(index, criteria, 1)).length > 0;
+): Promise<boolean> => {
+  const newestCriteria: SearchCriteria = { ...criteria, sort: 'newest' };
+  for (const tier of TIERS) {
+    if ((await sampleTier(index, newestCriteria, tier, 1)).length > 0) {
+      return true;
+    }
+  }
+  return false;
+};
 
 /** Counts the giveaways that `includeFree` would add to the results. */
 export const countExcludedGiveaways = async (

@@ -2,12 +2,16 @@ import { foldText } from '../../text/foldText';
 import { detectCategory } from '../../vocabulary/detectCategory';
 import { extractStems } from '../matching/extractStems';
 import { STOP_WORDS } from '../matching/stopWords';
+import { canFollowText } from './canFollowText';
 import { getLexicon } from './lexicon';
 
 const HALF_TYPED_WORD = /[a-z]{2}$/;
-const HALF_TYPED_TOWN = /\s(?:v|vo|pri|okolie|in|near)\s+\S+$/;
+/** A town or "ako nový". */
+const HALF_TYPED_FILTER = /\s(?:v|vo|pri|okolie|in|near|ako|like)\s+\S+$/;
 /** How many trailing words may start a phrase; a longer match ranks higher. */
 const PHRASE_WORD_COUNTS = [3, 2];
+/** A shorter prefix of a later word is completed only as part of a phrase. */
+const MIN_LATER_PREFIX_LENGTH = 3;
 
 const findSpellings = (typedWords: string[]): string[] => {
   const prefix = foldText(typedWords.join(' '));
@@ -34,10 +38,15 @@ const completeLastWord = (words: string[]): string[] => {
   if (leadingText === '') {
     return findSpellings([lastWord]);
   }
-  if (isCompleteWord(foldText(lastWord))) {
+  if (
+    lastWord.length < MIN_LATER_PREFIX_LENGTH ||
+    isCompleteWord(foldText(lastWord))
+  ) {
     return [];
   }
-  const spellings = findSpellings([lastWord]);
+  const spellings = findSpellings([lastWord]).filter(spelling =>
+    canFollowText(leadingText, spelling),
+  );
   const category = detectCategory(leadingText);
   const preferred = spellings.filter(
     spelling => category !== null && detectCategory(spelling) === category,
@@ -56,7 +65,10 @@ export const suggestCompletions = (
   limit: number,
 ): string[] => {
   const foldedQuery = foldText(rawQuery);
-  if (!HALF_TYPED_WORD.test(foldedQuery) || HALF_TYPED_TOWN.test(foldedQuery)) {
+  if (
+    !HALF_TYPED_WORD.test(foldedQuery) ||
+    HALF_TYPED_FILTER.test(foldedQuery)
+  ) {
     return [];
   }
   const words = rawQuery.trim().split(/\s+/);

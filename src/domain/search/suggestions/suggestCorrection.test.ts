@@ -22,6 +22,7 @@ describe('suggestCorrection', () => {
 
   it.each([
     ['known words', 'velka skrina'],
+    ['comparatives', 'rám s dlhším a vyšším sedlom, s kratšou vidlicou'],
     ['a model number', 'lenovo t480'],
     ['a very short word', 'bmx bnw'],
     ['a town', 'stôl v Martine'],

@@ -9,7 +9,10 @@ const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const TYPED_WORD = /(?:[\da-zÀ-ž]|[\u0300-\u036f])+/gi;
 /** Shorter words are one edit from too many others. */
 const CORRECTABLE_WORD = /^[a-z]{4,24}$/;
-const MIN_INFLECTED_LENGTH = 6;
+/** The lexicon has no comparatives: "kratšou" is not "kraťasy". */
+const COMPARATIVE = /[^aeiouy]s(?:i[aemu]?|ieho|ich|ej|o[mu])$/;
+/** Valid words are often one edit from a shorter stem. */
+const MIN_INFLECTED_STEM_LENGTH = 6;
 
 /** Returns every string one insertion, deletion, replacement or swap away. */
 const listSingleEdits = (word: string): string[] =>
@@ -29,13 +32,16 @@ const findCorrection = (word: string): string | undefined => {
   const edits = new Set(listSingleEdits(word));
   const [, spelling] =
     [...spellings].find(([folded]) => edits.has(folded)) ?? [];
-  if (spelling || word.length < MIN_INFLECTED_LENGTH) {
+  if (spelling) {
     return spelling;
   }
   // The lexicon spells base forms only, so an inflected word keeps its ending.
   const ending = word.slice(-2);
   return [...edits].find(
-    edit => edit.endsWith(ending) && stems.has(stem(edit)),
+    edit =>
+      edit.endsWith(ending) &&
+      stem(edit).length >= MIN_INFLECTED_STEM_LENGTH &&
+      stems.has(stem(edit)),
   );
 };
 
@@ -51,7 +57,10 @@ export const suggestCorrection = (rawQuery: string): string | null => {
   const correctedQuery = rawQuery.replace(TYPED_WORD, typedWord => {
     const word = foldText(typedWord);
     const isCandidate =
-      textWords.has(word) && CORRECTABLE_WORD.test(word) && !isKnownWord(word);
+      textWords.has(word) &&
+      CORRECTABLE_WORD.test(word) &&
+      !COMPARATIVE.test(word) &&
+      !isKnownWord(word);
     return isCandidate ? (findCorrection(word) ?? typedWord) : typedWord;
   });
   return correctedQuery === rawQuery ? null : correctedQuery;

@@ -80,6 +80,31 @@ describe('typing', () => {
   });
 });
 
+describe('the cost of typing', () => {
+  /** Longer than the throttle interval and shorter than the typing timeout. */
+  const KEYSTROKE_INTERVAL_MS = 450;
+
+  const typeWithoutStopping = async texts => {
+    const { listingIndex } = await renderSearch([bicycle]);
+    listingIndex.records.length = 0;
+    for (const text of texts) {
+      fireEvent.changeText(getSearchBox(), text);
+      await act(() => jest.advanceTimersByTimeAsync(KEYSTROKE_INTERVAL_MS));
+    }
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    return listingIndex.records;
+  };
+
+  it('is no query for incomplete words and numbers', async () => {
+    expect(await typeWithoutStopping(['bic', 'bicykel do 3'])).toEqual([]);
+  });
+
+  it('is one query for a complete word with title matches', async () => {
+    expect(await typeWithoutStopping(['bicykel', 'bicykel '])).toHaveLength(1);
+    expect(screen.getByText(bicycle.title)).toBeOnTheScreen();
+  });
+});
+
 describe('paging', () => {
   it('shows the count as a lower bound while more pages remain', async () => {
     await renderSearch(buildListings(100, {}));

@@ -24,7 +24,7 @@ interface Props {
 
 export const ResultsHeader = ({
   search,
-  results: { outcome, matchCount, pagingStatus, pagesQuery },
+  results: { outcome, matchCount, pagingStatus, isSearching },
   isRewording,
   dispatch,
 }: Props): ReactNode => {
@@ -37,7 +37,7 @@ export const ResultsHeader = ({
     if (isRewording) {
       return t('rewording.pending');
     }
-    if (pagingStatus === 'incomplete' && pagesQuery.isFetching) {
+    if (isSearching) {
       return t('results.searching');
     }
     if (matchCount === 0) {

@@ -11,6 +11,7 @@ import { Screen } from '../../../components/common/Screen';
 import { GUTTER } from '../../../theme/metrics';
 import { useResolvedSearch } from '../hooks/useResolvedSearch';
 import { useSearchState } from '../hooks/useSearchState';
+import { useThrottledState } from '../hooks/useThrottledState';
 import { Completions } from './Completions';
 import { QueryChips } from './QueryChips';
 import { ResultList } from './ResultList';
@@ -24,7 +25,8 @@ interface Props {
 
 export const SearchView = ({ initialQuery }: Props): ReactNode => {
   const { t } = useTranslation('search');
-  const { state, throttledState, dispatch } = useSearchState(initialQuery);
+  const { state, dispatch } = useSearchState(initialQuery);
+  const { throttledState, isTyping } = useThrottledState(state);
   const search = useResolvedSearch(state);
   const throttledSearch = useResolvedSearch(throttledState);
   const { inputText, trigger, isSearchable } = search;
@@ -68,6 +70,7 @@ export const SearchView = ({ initialQuery }: Props): ReactNode => {
               <ResultList
                 key={throttledSearch.criteriaKey}
                 search={throttledSearch}
+                isTyping={isTyping}
                 dispatch={dispatch}
               />
             )}

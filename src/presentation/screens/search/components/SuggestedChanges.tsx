@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { findEffectiveCorrection } from '../../../../domain/search/state/findEffectiveCorrection';
 import {
   findRelaxations,
   type Relaxation,
 } from '../../../../domain/search/state/relaxations';
 import { type SearchFilters } from '../../../../domain/search/state/searchQuery';
-import { suggestCorrection } from '../../../../domain/search/suggestions/suggestCorrection';
 import { Button } from '../../../components/common/Button';
 import { useServices } from '../../../context/ServicesContext';
 import { LISTING_LISTS_KEY } from '../../../hooks/useSearchPages';
@@ -40,7 +40,10 @@ export const SuggestedChanges = ({
   const { t } = useTranslation('search');
   const { listingIndex } = useServices().repositories;
   const userOrigin = useOrigin();
-  const correction = useMemo(() => suggestCorrection(query.raw), [query.raw]);
+  const { data: correction = null } = useQuery({
+    queryKey: [LISTING_LISTS_KEY, 'correction', query.raw],
+    queryFn: () => findEffectiveCorrection(listingIndex, query.raw),
+  });
   const { data: relaxations = [], isLoading } = useQuery({
     queryKey: [
       LISTING_LISTS_KEY,

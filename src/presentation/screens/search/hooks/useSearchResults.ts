@@ -26,13 +26,15 @@ export interface SearchResults extends PageSummary {
   pagesQuery: ReturnType<typeof useSearchPages>;
   excludedGiveawayCount: number;
   outcome: SearchOutcome;
+  /** The first page, or the one after a short page, is loading or about to. */
+  isSearching: boolean;
 }
 
-export const useSearchResults = ({
-  criteria,
-  query,
-  trigger,
-}: ResolvedSearch): SearchResults => {
+/** While `isTyping`, only the first page is read, and an empty one stays `pending`. */
+export const useSearchResults = (
+  { criteria, query, trigger }: ResolvedSearch,
+  isTyping: boolean,
+): SearchResults => {
   const { listingIndex } = useServices().repositories;
   const pagesQuery = useSearchPages(criteria, {});
   const { data, isSuccess, fetchStatus, fetchNextPage } = pagesQuery;
@@ -40,11 +42,12 @@ export const useSearchResults = ({
   const giveawayCountQuery = useQuery({
     queryKey: [LISTING_LISTS_KEY, 'excludedGiveawayCount', criteria],
     queryFn: () => countExcludedGiveaways(listingIndex, criteria),
-    staleTime: 0,
+    enabled: !isTyping,
+    refetchOnMount: 'always',
   });
   const excludedGiveawayCount = giveawayCountQuery.data ?? 0;
 
-  const isIdle = isSuccess && fetchStatus === 'idle';
+  const isIdle = isSuccess && fetchStatus === 'idle' && !isTyping;
   useEffect(() => {
     if (isIdle && summary.pagingStatus === 'incomplete') {
       fetchNextPage({ cancelRefetch: false });
@@ -78,5 +81,8 @@ export const useSearchResults = ({
     pagesQuery,
     excludedGiveawayCount,
     outcome: getOutcome(),
+    isSearching:
+      summary.pagingStatus === 'incomplete' &&
+      (isTyping || pagesQuery.isFetching),
   };
 };
