@@ -1,7 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildListing } from '../test/support/listingBuilders';
 import { renderApp, settleApp } from '../test/support/renderApp';
+import { DomainError } from './domain/models/errors';
+import { navigationRef } from './presentation/navigation/routes';
 import { ConfigErrorScreen } from './presentation/screens/startup/ConfigErrorScreen';
 
 const listing = buildListing();
@@ -38,6 +41,42 @@ it.each([
   expect(
     screen.getByRole('heading', { name: expectedHeading }),
   ).toBeOnTheScreen();
+});
+
+it('closes the town picker when another screen opens', async () => {
+  await renderApp();
+  await pressByRole('button', 'Zvoliť obec');
+  act(() => navigationRef.navigate('Search'));
+  await settleApp();
+  expect(
+    screen.queryByText('Vyberte obec', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+describe('a screen reader', () => {
+  beforeEach(async () => {
+    const { repositories } = await renderApp();
+    repositories.auth.signIn = () =>
+      Promise.reject(new DomainError('invalidCredentials', 'Wrong password'));
+    act(() => navigationRef.navigate('SignIn'));
+    await settleApp();
+    fireEvent.changeText(screen.getByLabelText('E-mail'), 'jana@example.test');
+  });
+
+  it("announces a field's error", async () => {
+    await pressByRole('button', 'Prihlásiť sa');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Zadajte heslo.',
+    );
+  });
+
+  it('announces a refused request', async () => {
+    fireEvent.changeText(screen.getByLabelText('Heslo'), 'wrong');
+    await pressByRole('button', 'Prihlásiť sa');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Nesprávny e-mail alebo heslo.',
+    );
+  });
 });
 
 describe('after a render error', () => {

@@ -7,6 +7,7 @@ import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   tip: 'information-outline',
@@ -35,6 +36,7 @@ export const Notice = ({
   style,
 }: Props): ReactNode => {
   const colors = useColors();
+  useAnnouncement(tone === 'danger' ? body : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

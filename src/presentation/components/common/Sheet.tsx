@@ -5,7 +5,6 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -17,6 +16,7 @@ import { createStylesHook } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
 import { registerOpenSheet } from './SheetHost';
 import { Typography } from './Typography';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 interface Props {
   title: string;
@@ -55,7 +55,6 @@ export const Sheet = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const bottomPadding = { paddingBottom: insets.bottom + GUTTER };
 
@@ -67,11 +66,7 @@ export const Sheet = ({
     return () => modal?.dismiss();
   }, []);
   useEffect(registerOpenSheet, []);
-  // A link or a notification can open another screen, which the sheet would cover.
-  useEffect(
-    () => navigation.addListener('blur', () => onClose()),
-    [navigation, onClose],
-  );
+  useCloseOnBlur(onClose);
   useHardwareBack(onClose);
 
   // `onDismiss` also fires after an unmount, when `onClose` would close the next sheet.

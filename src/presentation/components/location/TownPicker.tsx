@@ -11,6 +11,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { useCloseOnBlur } from '../common/useCloseOnBlur';
 import { TextField } from '../forms/TextField';
 import { DevicePositionButton } from './DevicePositionButton';
 
@@ -32,6 +33,7 @@ export const TownPicker = ({ hint, onSelect, onClose }: Props): ReactNode => {
     () => searchTowns(typedName, VISIBLE_TOWN_COUNT),
     [typedName],
   );
+  useCloseOnBlur(onClose);
 
   const selectTown: Props['onSelect'] = (town, source) => {
     onClose();
