@@ -373,7 +373,9 @@ service cloud.firestore {
 
       allow read: if isModerator();
       allow get: if canReadAs(reportId.split('_')[1]);
-      allow create: if canWriteAs(request.resource.data.reporterId) && isValidReport(request.resource.data);
+      allow create: if canWriteAs(request.resource.data.reporterId)
+        && !isPaused('reportsPausedUntil')
+        && isValidReport(request.resource.data);
     }
 
     match /charityRounds/{roundId} {

@@ -8,7 +8,8 @@ export interface CreationLimit {
   collectionName: string;
   /** The field that holds the id of the member who created the document. */
   creatorField: string;
-  pauseField: 'listingsPausedUntil' | 'conversationsPausedUntil';
+  pauseField:
+    'listingsPausedUntil' | 'conversationsPausedUntil' | 'reportsPausedUntil';
   maxCount: number;
   windowMs: number;
 }

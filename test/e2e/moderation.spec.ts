@@ -1,3 +1,5 @@
+import { addHours } from 'date-fns';
+
 import {
   getButton,
   getField,
@@ -60,6 +62,16 @@ test.describe('a member', () => {
       getVisibleText(page, 'Server túto akciu nepovolil.'),
     ).toBeVisible();
     await expect(getField(page, NOTE_LABEL)).toHaveValue('Pýta zálohu.');
+  });
+
+  test('is told the daily limit while paused', async ({ page, backend }) => {
+    await backend.db
+      .doc(`users/${member.userId}`)
+      .update({ reportsPausedUntil: addHours(Date.now(), 1) });
+    await page.reload();
+    await openReportSheet(page);
+    await expect(getVisibleText(page, 'najviac 20 inzerátov')).toBeVisible();
+    await expect(getButton(page, 'Odoslať nahlásenie')).toBeDisabled();
   });
 
   test('keeps the note after closing the sheet offline', async ({ page }) => {

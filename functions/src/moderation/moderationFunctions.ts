@@ -5,24 +5,34 @@ import { moderateListingContract } from '../../../src/domain/models/callables/mo
 import { setModeratorRoleContract } from '../../../src/domain/models/callables/setModeratorRole';
 import type { CloudFunctions, ServerContext } from '../serverContext';
 import { defineModeratorCallable } from './defineModeratorCallable';
+import { enforceReportLimit } from './enforceReportLimit';
 import { moderateListing } from './moderateListing';
 import { openReport } from './openReport';
 import { setModeratorRole } from './setModeratorRole';
 
-export const createModerationFunctions = ({
-  db,
-}: ServerContext): CloudFunctions => ({
+export const createModerationFunctions = (
+  context: ServerContext,
+): CloudFunctions => ({
   [moderateListingContract.name]: defineModeratorCallable(
     moderateListingContract,
-    request => moderateListing(db, request),
+    request => moderateListing(context.db, request),
   ),
   [setModeratorRoleContract.name]: defineModeratorCallable(
     setModeratorRoleContract,
     (request, moderatorId) =>
-      setModeratorRole({ auth: getAuth(), db }, request, moderatorId),
+      setModeratorRole(
+        { auth: getAuth(), db: context.db },
+        request,
+        moderatorId,
+      ),
   ),
   openReport: onDocumentCreated(
     { document: 'reports/{reportId}', retry: true },
-    ({ params }) => openReport(db, params.reportId),
+    async ({ data: report }) => {
+      if (report) {
+        await openReport(context.db, report.id);
+        await enforceReportLimit(context, report.get('reporterId'));
+      }
+    },
   ),
 });

@@ -21,4 +21,5 @@ export const LIMITS = {
   maxListingQueryLimit: 100,
   listingsPerDay: 50,
   newConversationsPerHour: 30,
+  reportsPerDay: 20,
 } as const;

@@ -9,6 +9,7 @@ export const userSchema = z.object({
   deleted: z.boolean().default(false),
   listingsPausedUntil: z.number().nullable().default(null),
   conversationsPausedUntil: z.number().nullable().default(null),
+  reportsPausedUntil: z.number().nullable().default(null),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -5,7 +5,8 @@ import { useUser } from './useUser';
 
 /** Returns when the member's pause ends, or null while none is in effect. */
 export const usePausedUntil = (
-  pauseField: 'listingsPausedUntil' | 'conversationsPausedUntil',
+  pauseField:
+    'listingsPausedUntil' | 'conversationsPausedUntil' | 'reportsPausedUntil',
 ): number | null => {
   const pausedUntil = useUser(useUserId()).data?.[pauseField] ?? 0;
   const [now, setNow] = useState(Date.now);

@@ -1,4 +1,5 @@
 import { assertFails } from '@firebase/rules-unit-testing';
+import { addHours } from 'date-fns';
 import {
   collection,
   deleteDoc,
@@ -15,7 +16,12 @@ import {
 import { LIMITS } from '../../../src/domain/models/limits';
 import { REPORT_REASONS } from '../../../src/domain/models/listing';
 import { buildListingDocument } from '../../support/listingBuilders';
-import { getClient, setUpRulesEnvironment } from './support/rulesEnvironment';
+import {
+  buildUserDocument,
+  getClient,
+  setUpRulesEnvironment,
+  storeDocuments,
+} from './support/rulesEnvironment';
 import {
   buildMaximumRows,
   buildText,
@@ -85,6 +91,22 @@ describeVerdicts(
     ['denies', "another member's id", {}, 'sofa_stranger'],
     ['denies', 'a listingId that differs from the id', { listingId: 'bike' }],
     ['denies', 'a missing listing', { listingId: 'missing' }, 'missing_owner'],
+  ],
+);
+
+describeVerdicts(
+  'reportsPausedUntil',
+  async hours => {
+    await storeDocuments({
+      'users/owner': buildUserDocument({
+        reportsPausedUntil: addHours(Date.now(), hours),
+      }),
+    });
+    return createReport(getClient('owner'));
+  },
+  [
+    ['denies', 'a report while it is in the future', 1],
+    ['allows', 'a report once it has passed', -1],
   ],
 );
 

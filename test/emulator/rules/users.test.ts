@@ -81,19 +81,20 @@ describeVerdicts(
   FIELD_ROWS,
 );
 
-test.each(['listingsPausedUntil', 'conversationsPausedUntil'])(
-  'a member cannot remove %s',
-  async field => {
-    await storeDocuments({
-      'users/owner': buildUserDocument({ [field]: addHours(Date.now(), 1) }),
-    });
-    await assertFails(
-      updateDoc(doc(getClient('owner'), 'users/owner'), {
-        [field]: deleteField(),
-      }),
-    );
-  },
-);
+test.each([
+  'listingsPausedUntil',
+  'conversationsPausedUntil',
+  'reportsPausedUntil',
+])('a member cannot remove %s', async field => {
+  await storeDocuments({
+    'users/owner': buildUserDocument({ [field]: addHours(Date.now(), 1) }),
+  });
+  await assertFails(
+    updateDoc(doc(getClient('owner'), 'users/owner'), {
+      [field]: deleteField(),
+    }),
+  );
+});
 
 test('a profile with server-only fields can be renamed', async () => {
   await assertSucceeds(

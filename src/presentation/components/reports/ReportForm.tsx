@@ -5,7 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { REPORT_REASONS } from '../../../domain/models/listing';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatError, formatFieldError } from '../../i18n/formatFailure';
+import { usePausedUntil } from '../../hooks/usePausedUntil';
+import {
+  formatError,
+  formatFieldError,
+  formatRetryTime,
+} from '../../i18n/formatFailure';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Notice } from '../common/Notice';
@@ -26,6 +31,7 @@ export const ReportForm = ({
 }: Props): ReactNode => {
   const { t } = useTranslation('moderation');
   const isOnline = useIsOnline();
+  const pausedUntil = usePausedUntil('reportsPausedUntil');
   const { control, isAlreadyReported, isSending, error, submitForm } =
     useReportForm(listingId, reporterId, onSent);
   const { field, fieldState } = useController({ control, name: 'reason' });
@@ -69,13 +75,19 @@ export const ReportForm = ({
         multiline
         isInSheet
       />
+      {pausedUntil !== null && (
+        <Notice
+          tone="warning"
+          body={t('report.paused', { retryTime: formatRetryTime(pausedUntil) })}
+        />
+      )}
       {!isOnline && (
         <Notice tone="warning" icon="wifi-off" body={t('report.offline')} />
       )}
       {isOnline && error && <Notice tone="danger" body={formatError(error)} />}
       <Button
         label={t('report.send')}
-        disabled={!isOnline}
+        disabled={!isOnline || pausedUntil !== null}
         isLoading={isSending}
         onPress={submitForm}
       />

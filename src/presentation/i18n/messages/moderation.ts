@@ -18,6 +18,8 @@ export const moderation = {
         'Tento inzerát ste už nahlásili. Ďakujeme, jedno nahlásenie stačí.',
       offline:
         'Ste offline. Poznámka zostane uložená, odošlite ju po pripojení.',
+      paused:
+        'Za deň môžete nahlásiť najviac {{reportsPerDay}} inzerátov. Ďalší môžete nahlásiť {{retryTime}}.',
     },
     noAccess: {
       title: 'Len pre moderátorov',
@@ -81,6 +83,8 @@ export const moderation = {
         'You have already reported this listing. Thank you, one report is enough.',
       offline:
         'You are offline. Your note stays saved; send it once you are connected.',
+      paused:
+        'You can report up to {{reportsPerDay}} listings a day. You can report another {{retryTime}}.',
     },
     noAccess: {
       title: 'Moderators only',
