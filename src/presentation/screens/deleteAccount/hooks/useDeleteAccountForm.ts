@@ -2,15 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type Control, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { deleteAccountContract } from '../../../../domain/models/callables/deleteAccount';
 import { currentPasswordSchema } from '../../../../domain/models/credentials';
 import { getFailure } from '../../../../domain/models/errors';
 import { useServices } from '../../../context/ServicesContext';
-import { clearPrivateData } from '../../../store/clearPrivateData';
-import { showErrorToast, showToast } from '../../../store/toastStore';
+import { showErrorToast } from '../../../store/toastStore';
+import { clearDeletedAccount } from '../clearDeletedAccount';
 
 const formSchema = z.object({ password: currentPasswordSchema });
 
@@ -21,7 +20,6 @@ interface DeleteAccountForm {
 }
 
 export const useDeleteAccountForm = (): DeleteAccountForm => {
-  const { t } = useTranslation('profile');
   const services = useServices();
   const { auth, callables } = services.repositories;
   const navigation = useNavigation();
@@ -35,9 +33,7 @@ export const useDeleteAccountForm = (): DeleteAccountForm => {
       await auth.reauthenticate(form.getValues('password'));
       await callables.call(deleteAccountContract, {});
       navigation.dispatch(StackActions.popToTop());
-      await auth.signOut();
-      await clearPrivateData(services);
-      showToast(t('deleteAccount.done'));
+      await clearDeletedAccount(services);
     },
     onError: error =>
       getFailure(error).code === 'invalidCredentials'
