@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
+import { timeSchema } from './time';
+
 /** A deleted member's document holds only `deleted: true`. */
 export const userSchema = z.object({
   id: z.string(),
   displayName: z.string().nullable().default(null),
-  createdAt: z.number().nullable().default(null),
+  createdAt: timeSchema.nullable().default(null),
   role: z.enum(['member', 'moderator']).default('member'),
   deleted: z.boolean().default(false),
-  listingsPausedUntil: z.number().nullable().default(null),
-  conversationsPausedUntil: z.number().nullable().default(null),
-  reportsPausedUntil: z.number().nullable().default(null),
+  listingsPausedUntil: timeSchema.nullable().default(null),
+  conversationsPausedUntil: timeSchema.nullable().default(null),
+  reportsPausedUntil: timeSchema.nullable().default(null),
 });
 export type User = z.infer<typeof userSchema>;
 
