@@ -1,7 +1,7 @@
 import {
   applyFavoriteOperation,
   countFavorites,
-  omitFavorites,
+  hasFavorite,
 } from '../../domain/favorites/favoriteChanges';
 import { mergeFavorites } from '../../domain/favorites/mergeFavorites';
 import type { Favorites } from '../../domain/models/favorite';
@@ -12,6 +12,7 @@ import type { Services } from '../context/ServicesContext';
 import { cacheListing } from '../hooks/useListing';
 import { i18n } from '../i18n/i18n';
 import {
+  removeGuestFavorites,
   selectAccountFavorites,
   useAccountFavoritesStore,
   useGuestFavoritesStore,
@@ -19,16 +20,24 @@ import {
 import { getUserId } from './sessionStore';
 import { showToast } from './toastStore';
 
-/** Returns the member's favorites with the pending changes applied. Empty for a guest. */
-const getMemberFavorites = (outbox: Outbox, userId: string | null): Favorites =>
+const applyQueuedChanges = (
+  outbox: Outbox,
+  userId: string | null,
+  favorites: Favorites,
+): Favorites =>
   outbox
     .getEntries()
     .filter(entry => entry.userId === userId)
     .map(entry => entry.operation)
-    .reduce(
-      applyFavoriteOperation,
-      selectAccountFavorites(useAccountFavoritesStore.getState(), userId),
-    );
+    .reduce(applyFavoriteOperation, favorites);
+
+/** Returns the member's favorites with the pending changes applied. Empty for a guest. */
+const getMemberFavorites = (outbox: Outbox, userId: string | null): Favorites =>
+  applyQueuedChanges(
+    outbox,
+    userId,
+    selectAccountFavorites(useAccountFavoritesStore.getState(), userId),
+  );
 
 export const addFavorite = async (
   { outbox, deviceInfo }: Services,
@@ -74,9 +83,7 @@ export const removeFavorite = async (
   const userId = getUserId();
   const removedIds = [listingId];
   // A member also sees the guest favorites until they are merged.
-  useGuestFavoritesStore.setState(({ favorites }) => ({
-    favorites: omitFavorites(favorites, removedIds),
-  }));
+  removeGuestFavorites(removedIds);
   if (userId !== null) {
     await outbox.enqueue(userId, {
       kind: 'changeFavorites',
@@ -86,7 +93,10 @@ export const removeFavorite = async (
   }
 };
 
-/** Call it once the account's favorites are known. A repeated call adds nothing twice. */
+/**
+ * Call it once the account's favorites are known. A queued favorite stays in the
+ * guest store until it is delivered, so a refused write loses nothing.
+ */
 export const mergeGuestFavorites = async (
   outbox: Outbox,
   userId: string,
@@ -99,15 +109,19 @@ export const mergeGuestFavorites = async (
     getMemberFavorites(outbox, userId),
     guestFavorites,
   );
+  // A merge from before a restart may still be in the outbox.
+  const undelivered = applyQueuedChanges(outbox, userId, added);
+  removeGuestFavorites(
+    Object.keys(guestFavorites).filter(id => !hasFavorite(undelivered, id)),
+  );
+  if (omittedCount > 0) {
+    showToast(i18n.t('favorites:omitted', { count: omittedCount }));
+  }
   if (countFavorites(added) > 0) {
     await outbox.enqueue(userId, {
       kind: 'changeFavorites',
       added,
       removedIds: [],
     });
-  }
-  useGuestFavoritesStore.setState({ favorites: {} });
-  if (omittedCount > 0) {
-    showToast(i18n.t('favorites:omitted', { count: omittedCount }));
   }
 };

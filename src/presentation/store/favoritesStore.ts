@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 
+import { omitFavorites } from '../../domain/favorites/favoriteChanges';
 import { type Favorites, favoritesSchema } from '../../domain/models/favorite';
 import { createPersistedStore } from './persistedStore';
 import { getUserId } from './sessionStore';
@@ -23,6 +24,13 @@ export const useGuestFavoritesStore = createPersistedStore<{
   initialState: { favorites: NO_FAVORITES },
   isPrivate: false,
 });
+
+export const removeGuestFavorites = (listingIds: string[]): void =>
+  useGuestFavoritesStore.setState(state =>
+    replaceEqualDeep(state, {
+      favorites: omitFavorites(state.favorites, listingIds),
+    }),
+  );
 
 /** The last known server state. Pending changes are in the outbox. */
 export const useAccountFavoritesStore =

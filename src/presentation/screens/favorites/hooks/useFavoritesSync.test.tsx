@@ -19,11 +19,7 @@ import { resetPrivateStores } from '../../../store/persistedStore';
 import { queryClient } from '../../../store/queryCache';
 import { useSessionStore } from '../../../store/sessionStore';
 import { useToastStore } from '../../../store/toastStore';
-import { useFavoritesSync } from './useFavoritesSync';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+import { restartFavoritesListener, useFavoritesSync } from './useFavoritesSync';
 
 const BIKE = buildListing({ id: 'bike' });
 
@@ -54,6 +50,13 @@ const emitSnapshot = listingIds =>
   act(async () => snapshotObserver.next(buildFavorites(listingIds)));
 const addBike = () => act(() => addFavorite(services, BIKE));
 const removeBike = () => act(() => removeFavorite(services, BIKE.id));
+const refuseWrite = () =>
+  act(async () =>
+    writes[0].reject(new DomainError('permissionDenied', 'refused')),
+  );
+const restartListener = () => act(async () => restartFavoritesListener());
+const listGuestIds = () =>
+  Object.keys(useGuestFavoritesStore.getState().favorites);
 const setGuestFavorites = listingIds =>
   useGuestFavoritesStore.setState({ favorites: buildFavorites(listingIds) });
 
@@ -116,9 +119,7 @@ describe("a member's heart", () => {
     await addBike();
     const renders = recordHeartRenders('bike');
 
-    await act(async () =>
-      writes[0].reject(new DomainError('permissionDenied', 'refused')),
-    );
+    await refuseWrite();
 
     expect(renders).toEqual([true, false]);
   });
@@ -179,6 +180,56 @@ describe('the merge at sign-in', () => {
     await emitSnapshot([]);
 
     expect(recordHeartRenders('bike')).toEqual([false]);
+  });
+
+  test('empties the guest store once it is delivered', async () => {
+    await signIn();
+    await emitSnapshot(['sofa']);
+
+    await act(async () => writes[0].resolve());
+
+    expect(listGuestIds()).toEqual([]);
+  });
+
+  test('keeps the favorites on the device when it is refused', async () => {
+    await signIn();
+    await emitSnapshot([]);
+
+    await refuseWrite();
+
+    expect(listGuestIds()).toEqual(['sofa', 'bike']);
+  });
+
+  test('keeps the favorites when a first snapshot shows a write that is then refused', async () => {
+    await signIn();
+    await emitSnapshot([]);
+    await restartListener();
+    await emitSnapshot(['sofa', 'bike']);
+
+    await refuseWrite();
+
+    expect(listGuestIds()).toEqual(['sofa', 'bike']);
+  });
+
+  test('is not repeated by the snapshot that follows a refusal', async () => {
+    await signIn();
+    await emitSnapshot([]);
+    await refuseWrite();
+
+    await emitSnapshot([]);
+
+    expect(writes).toHaveLength(1);
+  });
+
+  test('is repeated after a refusal when the listener starts again', async () => {
+    await signIn();
+    await emitSnapshot([]);
+    await refuseWrite();
+
+    await restartListener();
+    await emitSnapshot([]);
+
+    expect(writes[1].operation).toEqual(writes[0].operation);
   });
 
   test('says how many favorites did not fit', async () => {

@@ -6,6 +6,7 @@ import type { OutboxEntry } from '../../../../domain/outbox/Outbox';
 import { useServices } from '../../../context/ServicesContext';
 import { mergeGuestFavorites } from '../../../store/favoriteActions';
 import {
+  removeGuestFavorites,
   selectAccountFavorites,
   setAccountFavorites,
   useAccountFavoritesStore,
@@ -35,6 +36,7 @@ const storeDeliveredChange = ({
       userId,
     );
     setAccountFavorites(userId, applyFavoriteOperation(favorites, operation));
+    removeGuestFavorites(Object.keys(operation.added));
   }
 };
 
@@ -51,10 +53,15 @@ export const useFavoritesSync = (): void => {
     if (userId === null) {
       return;
     }
+    // A refused write causes another snapshot, so merging on each one would loop.
+    let isFirstSnapshot = true;
     return repositories.favorites.watchFavorites(userId, {
       next: favorites => {
         setAccountFavorites(userId, favorites);
-        mergeGuestFavorites(outbox, userId).catch(showErrorToast);
+        if (isFirstSnapshot) {
+          isFirstSnapshot = false;
+          mergeGuestFavorites(outbox, userId).catch(showErrorToast);
+        }
       },
       error: error => useFavoritesListenerStore.setState({ error }),
     });
