@@ -1,12 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { formatError } from '../../i18n/formatFailure';
-import { GUTTER } from '../../theme/metrics';
-import { useColors } from '../../theme/useTheme';
-import { Notice } from '../common/Notice';
+import { PageIndicator } from '../common/PageIndicator';
 
 interface Props {
   query: UseInfiniteQueryResult<unknown>;
@@ -24,31 +19,10 @@ export const loadNextPage = async (
   }
 };
 
-export const NextPageFooter = ({ query }: Props): ReactNode => {
-  const { t } = useTranslation();
-  const colors = useColors();
-  if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator
-        color={colors.primary}
-        aria-label={t('loading')}
-        style={styles.footer}
-      />
-    );
-  }
-  if (query.isFetchNextPageError) {
-    return (
-      <Notice
-        tone="danger"
-        body={formatError(query.error)}
-        actions={[
-          { label: t('actions.retry'), onPress: () => loadNextPage(query) },
-        ]}
-        style={styles.footer}
-      />
-    );
-  }
-  return null;
-};
-
-const styles = StyleSheet.create({ footer: { margin: GUTTER } });
+export const NextPageFooter = ({ query }: Props): ReactNode =>
+  (query.isFetchingNextPage || query.isFetchNextPageError) && (
+    <PageIndicator
+      error={query.isFetchingNextPage ? null : query.error}
+      onRetry={() => loadNextPage(query)}
+    />
+  );

@@ -14,7 +14,7 @@ export const chat = {
       emptyTitle: 'Zatiaľ žiadne správy',
       emptyBody:
         'Otvorte inzerát a napíšte predajcovi. Nájdete tu aj správy k vašim inzerátom.',
-      browse: 'Prezerať inzeráty',
+      browse: 'Prezrieť inzeráty',
       ownListing: 'Váš inzerát',
       ownPrefix: 'Vy:',
       unread: 'neprečítané: {{count}}',
@@ -29,7 +29,6 @@ export const chat = {
       openInbox: 'Prejsť na správy',
       offlineTitle: 'Písať môžete aj offline',
       offlineBody: 'Po pripojení správu odošleme a načítame konverzáciu.',
-      olderOffline: 'Staršie správy sa načítajú po pripojení.',
       listingUnavailable: 'Inzerát už nie je dostupný',
     },
     photo: 'Fotka',
@@ -79,7 +78,7 @@ export const chat = {
       removePhoto: 'Remove the photo',
     },
     inbox: {
-      guestTitle: 'Agree directly',
+      guestTitle: 'Deal directly',
       guestBody: 'Sign in to message sellers and buyers.',
       emptyTitle: 'No messages yet',
       emptyBody:
@@ -100,7 +99,6 @@ export const chat = {
       offlineTitle: 'You can write offline',
       offlineBody:
         'Once you are online, your message is sent and the conversation loads.',
-      olderOffline: 'Older messages will load when you are online.',
       listingUnavailable: 'The listing is no longer available',
     },
     photo: 'Photo',
@@ -137,7 +135,7 @@ export const chat = {
       askMeeting: 'Where shall we meet?',
       confirmAvailable: 'Yes, it is available.',
       confirmReserved: 'It is reserved at the moment.',
-      askTime: 'When suits you?',
+      askTime: 'What time suits you?',
       thank: 'Thank you!',
     },
   },

@@ -4,10 +4,10 @@ import { type FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ThreadRow } from '../../../../domain/chat/buildThread';
 import { MessageList } from '../../../components/chat/MessageList';
-import { OlderPageIndicator } from '../../../components/chat/OlderPageIndicator';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { LoadingState } from '../../../components/common/LoadingState';
 import { Notice } from '../../../components/common/Notice';
+import { PageIndicator } from '../../../components/common/PageIndicator';
 import { SkeletonBlock } from '../../../components/skeletons/SkeletonBlock';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { GUTTER, RADIUS } from '../../../theme/metrics';
@@ -50,7 +50,7 @@ export const ThreadMessages = ({
         onOldestReached={olderPage.load}
         header={
           olderPage.hasOlder || !isLoaded ? (
-            <OlderPageIndicator {...olderPage} hasOlder />
+            <PageIndicator error={olderPage.error} onRetry={olderPage.load} />
           ) : (
             <Notice
               tone="tip"

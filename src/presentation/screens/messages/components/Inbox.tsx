@@ -4,9 +4,9 @@ import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildInbox, type InboxRow } from '../../../../domain/chat/buildInbox';
-import { OlderPageIndicator } from '../../../components/chat/OlderPageIndicator';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { LoadingState } from '../../../components/common/LoadingState';
+import { PageIndicator } from '../../../components/common/PageIndicator';
 import { RowsSkeleton } from '../../../components/skeletons/RowsSkeleton';
 import { useServices } from '../../../context/ServicesContext';
 import { useLivePages } from '../../../hooks/useLivePages';
@@ -73,7 +73,11 @@ export const Inbox = ({ userId }: Props): ReactNode => {
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={olderPage.load}
       onEndReachedThreshold={0.3}
-      ListFooterComponent={<OlderPageIndicator {...olderPage} />}
+      ListFooterComponent={
+        olderPage.hasOlder ? (
+          <PageIndicator error={olderPage.error} onRetry={olderPage.load} />
+        ) : null
+      }
     />
   );
 };

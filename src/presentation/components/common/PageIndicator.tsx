@@ -3,24 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { OlderPageState } from '../../hooks/useLivePages';
 import { formatError } from '../../i18n/formatFailure';
 import { GUTTER } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
-import { Notice } from '../common/Notice';
-import { Typography } from '../common/Typography';
+import { Notice } from './Notice';
+import { Typography } from './Typography';
 
-export const OlderPageIndicator = ({
-  hasOlder,
-  error,
-  load,
-}: OlderPageState): ReactNode => {
-  const { t } = useTranslation(['common', 'chat']);
+interface Props {
+  error: unknown;
+  onRetry(): void;
+}
+
+/** Stands in for a list's next page: a spinner, or why the page has not loaded. */
+export const PageIndicator = ({ error, onRetry }: Props): ReactNode => {
+  const { t } = useTranslation();
   const colors = useColors();
   const isOnline = useIsOnline();
-  if (!hasOlder) {
-    return null;
-  }
   if (!isOnline) {
     return (
       <Typography
@@ -29,7 +27,7 @@ export const OlderPageIndicator = ({
         isCentered
         style={styles.indicator}
       >
-        {t('chat:thread.olderOffline')}
+        {t('nextPageOffline')}
       </Typography>
     );
   }
@@ -38,7 +36,7 @@ export const OlderPageIndicator = ({
       <Notice
         tone="danger"
         body={formatError(error)}
-        actions={[{ label: t('actions.retry'), onPress: load }]}
+        actions={[{ label: t('actions.retry'), onPress: onRetry }]}
         style={styles.indicator}
       />
     );
