@@ -4,6 +4,7 @@ import {
   goOffline,
   goOnline,
   signIn,
+  waitUntilCached,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -89,14 +90,36 @@ test('a giveaway closed from My listings ends as given away', async ({
   await expectStoredStatus(backend, listing, 'sold');
 });
 
+test('My listings loads the older listings of a status on request', async ({
+  page,
+  backend,
+}) => {
+  const seller = await backend.createMember();
+  await Promise.all(
+    Array.from({ length: 11 }, () =>
+      backend.createListing(seller, { status: 'sold' }),
+    ),
+  );
+  await page.setViewportSize({ width: 390, height: 1300 });
+  await signIn(page, seller);
+  await page.goto('/profile/listings');
+  await expect(getHeading(page, 'Predané · 10+')).toBeVisible();
+
+  await getButton(page, 'Zobraziť staršie').click();
+
+  await expect(getHeading(page, 'Predané · 11')).toBeVisible();
+  await expect(getButton(page, 'Zobraziť staršie')).toBeHidden();
+});
+
 test('an offline status change is pending across a restart and then delivered', async ({
   page,
   backend,
 }) => {
   const listing = await signInWithListing(page, backend);
   await page.goto('/profile/listings');
-  await page.waitForFunction(() =>
-    localStorage.getItem('tumas.queryCache')?.includes('"own"'),
+  await waitUntilCached(
+    page,
+    JSON.stringify(['ownListings', listing.sellerId, 'active']),
   );
   await goOffline(page);
   await getButton(page, `Spravovať: ${listing.title}`).click();

@@ -18,7 +18,7 @@ import { convertFirebaseError } from './firebaseErrors';
 // overwrite the saved data. Both watchers therefore skip cached snapshots.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-const estimatePendingTimestamps = (
+export const estimatePendingTimestamps = (
   snapshot: DocumentSnapshot,
 ): StoredDocument => ({
   id: snapshot.id,

@@ -17,7 +17,6 @@ import {
 import { getFailure } from '../../domain/models/errors';
 import { ID_PATTERN } from '../../domain/models/ids';
 import {
-  LISTING_STATUSES,
   listingSchema,
   type ListingStatus,
   PUBLIC_STATUSES,
@@ -28,13 +27,13 @@ import type {
   SellerCursor,
 } from '../../domain/repository/ListingRepository';
 import { throwDomainError } from '../firebase/firebaseErrors';
-import { watchDocument, watchQuery } from '../firebase/watchSnapshots';
+import {
+  estimatePendingTimestamps,
+  watchDocument,
+  watchQuerySnapshots,
+} from '../firebase/watchSnapshots';
 
 export const SELLER_PAGE_SIZE = 20;
-
-const UNDELETED_STATUSES = LISTING_STATUSES.filter(
-  status => status !== 'deleted',
-);
 
 const buildSellerQuery = (
   db: Firestore,
@@ -70,11 +69,21 @@ export const createListingRepository = (db: Firestore): ListingRepository => ({
     });
   },
 
-  watchOwnListings: (userId, observer) =>
-    watchQuery(
-      buildSellerQuery(db, userId, UNDELETED_STATUSES),
-      listingSchema,
-      observer,
+  watchOwnListings: ({ userId, status, maxCount }, observer) =>
+    watchQuerySnapshots(
+      query(buildSellerQuery(db, userId, [status]), limit(maxCount + 1)),
+      {
+        next: snapshots =>
+          observer.next({
+            listings: parseDocuments(
+              listingSchema,
+              snapshots.slice(0, maxCount).map(estimatePendingTimestamps),
+            ),
+            maxCount,
+            hasMore: snapshots.length > maxCount,
+          }),
+        error: observer.error,
+      },
     ),
 
   getSellerPage: async (sellerId, cursor) => {

@@ -49,3 +49,11 @@ export const goOffline = async page => {
 };
 
 export const goOnline = page => page.context().setOffline(false);
+
+/** Waits until the query cache that is saved on the device contains `text`. */
+export const waitUntilCached = (page, text) =>
+  expect
+    .poll(() =>
+      page.evaluate(() => localStorage.getItem('tumas.queryCache') ?? ''),
+    )
+    .toContain(text);

@@ -106,6 +106,7 @@ export const listing = {
     mine: {
       title: 'Moje inzeráty',
       manage: 'Spravovať: {{title}}',
+      showOlder: 'Zobraziť staršie',
       emptyTitle: 'Zatiaľ nemáte žiadny inzerát',
       emptyBody: 'Stačí fotka a pár viet. Je to zadarmo.',
       emptyAction: 'Pridať inzerát',
@@ -184,7 +185,8 @@ export const listing = {
       },
     },
     status: {
-      reserved: 'You can still message the seller in case the deal is off.',
+      reserved:
+        'You can still message the seller in case the deal falls through.',
       reservedByMe: 'Buyers still see the listing and can message you.',
       sold: 'This offer has ended.',
       hiddenTitle: 'A moderator has hidden this listing.',
@@ -220,6 +222,7 @@ export const listing = {
     mine: {
       title: 'My listings',
       manage: 'Manage: {{title}}',
+      showOlder: 'Show older',
       emptyTitle: 'You have no listings yet',
       emptyBody: 'A photo and a few sentences are enough. It is free.',
       emptyAction: 'Post a listing',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,37 +13,56 @@ import { RowsSkeleton } from '../../../components/skeletons/RowsSkeleton';
 import { GUTTER } from '../../../theme/metrics';
 import { useOwnListings } from '../hooks/useOwnListings';
 import { FailedWrites } from './FailedWrites';
+import { GroupFooter } from './GroupFooter';
 import { OwnerActionSheet } from './OwnerActionSheet';
 import { OwnListingRow } from './OwnListingRow';
 
-/** A group's row is its heading. */
-type Row = StatusGroup | Listing;
+type Row =
+  | { kind: 'heading' | 'footer'; group: StatusGroup }
+  | { kind: 'listing'; listing: Listing };
 
-const isGroup = (row: Row): row is StatusGroup => 'listings' in row;
+const getRowKey = (row: Row): string =>
+  row.kind === 'listing' ? row.listing.id : `${row.kind}/${row.group.status}`;
 
-const buildRows = (groups: StatusGroup[]): Row[] =>
-  groups
-    .filter(group => group.listings.length > 0)
-    .flatMap(group => [group, ...group.listings]);
+const buildGroupRows = (group: StatusGroup, hasMore: boolean): Row[] => {
+  const rows: Row[] = group.listings.map(listing => ({
+    kind: 'listing',
+    listing,
+  }));
+  if (hasMore) {
+    rows.push({ kind: 'footer', group });
+  }
+  return rows.length > 0 ? [{ kind: 'heading', group }, ...rows] : [];
+};
 
 export const OwnListingsList = ({ userId }: { userId: string }): ReactNode => {
   const { t } = useTranslation(['listing', 'common']);
   const navigation = useNavigation();
-  const { groups, isLoaded, error, retry } = useOwnListings(userId);
-  const rows = useMemo(() => buildRows(groups), [groups]);
+  const { groups, queriesByStatus, isLoaded, error, retry } =
+    useOwnListings(userId);
+  const rows = groups.flatMap(group =>
+    buildGroupRows(group, queriesByStatus[group.status].hasMore),
+  );
   const [managedId, setManagedId] = useState<string | null>(null);
   const managedListing = groups
     .flatMap(group => group.listings)
     .find(listing => listing.id === managedId);
 
-  const renderRow = ({ item: row }: { item: Row }): ReactElement =>
-    isGroup(row) ? (
+  const renderRow = ({ item: row }: { item: Row }): ReactElement => {
+    if (row.kind === 'listing') {
+      return <OwnListingRow listing={row.listing} onManage={setManagedId} />;
+    }
+    const { status, listings } = row.group;
+    const query = queriesByStatus[status];
+    if (row.kind === 'footer') {
+      return <GroupFooter {...query} />;
+    }
+    return (
       <Typography variant="title" role="heading" style={styles.heading}>
-        {`${t(`common:statuses.${row.status}`)} · ${row.listings.length}`}
+        {`${t(`common:statuses.${status}`)} · ${listings.length}${query.hasMore ? '+' : ''}`}
       </Typography>
-    ) : (
-      <OwnListingRow listing={row} onManage={setManagedId} />
     );
+  };
 
   const emptyState = (
     <EmptyState
@@ -65,8 +84,8 @@ export const OwnListingsList = ({ userId }: { userId: string }): ReactNode => {
       <FlashList
         data={rows}
         renderItem={renderRow}
-        keyExtractor={row => (isGroup(row) ? `group/${row.status}` : row.id)}
-        getItemType={row => (isGroup(row) ? 'group' : 'listing')}
+        keyExtractor={getRowKey}
+        getItemType={row => row.kind}
         // Keeping the position would scroll after a listing that changes its group.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
