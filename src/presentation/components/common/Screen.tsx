@@ -12,6 +12,8 @@ interface Props {
   children: ReactNode;
   /** On a tab, the tab bar already covers the bottom inset. */
   isTab?: boolean;
+  /** The content extends under the status bar and applies the top inset itself. */
+  isFullBleed?: boolean;
   background?: ColorName;
 }
 
@@ -20,18 +22,20 @@ export const Screen = ({
   header,
   children,
   isTab = false,
+  isFullBleed = false,
   background = 'page',
 }: Props): ReactNode => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const paddingTop = isFullBleed ? 0 : insets.top;
   const paddingBottom = isTab || isKeyboardVisible ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
-      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
+      <View style={[styles.fill, { paddingTop, paddingBottom }]}>
         {header}
         <OfflineBanner />
         {children}

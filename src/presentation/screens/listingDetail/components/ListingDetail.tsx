@@ -5,6 +5,7 @@ import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   isPublicStatus,
@@ -19,6 +20,7 @@ import { HeaderCard } from '../../../components/listingDetail/HeaderCard';
 import { getOutboxBadge } from '../../../components/listingDetail/outboxBadge';
 import { PhotoCarousel } from '../../../components/listingDetail/PhotoCarousel';
 import { SafetyCard } from '../../../components/listingDetail/SafetyCard';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUserId } from '../../../store/sessionStore';
 import { createStylesHook } from '../../../theme/useTheme';
 import { BuyerActionBar, OwnerActionBar } from './ActionBars';
@@ -38,6 +40,9 @@ export const ListingDetail = ({ listing, outboxEntries }: Props): ReactNode => {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOwner = useUserId() === listing.sellerId;
+  const insets = useSafeAreaInsets();
+  // Offline, the banner is between the status bar and the photo.
+  const isFullBleed = useIsOnline();
   // The map and the rail are costly and start off screen, so the first render omits them.
   const isFirstRenderDone = useDeferredValue(true, false);
   const scrollOffset = useSharedValue(0);
@@ -53,12 +58,13 @@ export const ListingDetail = ({ listing, outboxEntries }: Props): ReactNode => {
   const hasFailedWrite = outboxEntries.some(entry => entry.failure);
 
   return (
-    <Screen>
+    <Screen isFullBleed={isFullBleed}>
       <View style={styles.page}>
         <TopBar
           listing={listing}
           canShare={isOnOffer && !isUnpublished}
           scrollOffset={scrollOffset}
+          topInset={isFullBleed ? insets.top : 0}
         />
         <Animated.ScrollView onScroll={trackScrollOffset}>
           <PhotoCarousel

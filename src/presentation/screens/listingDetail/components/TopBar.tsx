@@ -6,6 +6,7 @@ import Animated, {
   interpolate,
   type SharedValue,
   useAnimatedStyle,
+  useDerivedValue,
 } from 'react-native-reanimated';
 
 import type { Listing } from '../../../../domain/models/listing';
@@ -17,15 +18,19 @@ import { LINK_PREFIX } from '../../../navigation/linking';
 import { showErrorToast } from '../../../store/toastStore';
 import { GUTTER } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/useTheme';
+import { StatusBarScrim } from './StatusBarScrim';
 
 interface Props {
   listing: Listing;
   canShare: boolean;
   scrollOffset: SharedValue<number>;
+  /** The height of the status bar over the photo. */
+  topInset: number;
 }
 
 /** The scroll offsets between which the bar's background fades in. */
-const FADE_OFFSETS = [90, 180];
+const FADE_OFFSETS = [60, 120];
+const VERTICAL_PADDING = 10;
 
 const formatShareText = ({ id, title, priceCents, town }: Listing): string =>
   `${title} · ${formatPrice(priceCents)} · ${town}\n${LINK_PREFIX}listing/${id}`;
@@ -34,16 +39,21 @@ export const TopBar = ({
   listing,
   canShare,
   scrollOffset,
+  topInset,
 }: Props): ReactNode => {
   const { t } = useTranslation(['listing', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const { shareSheet } = useServices();
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), FADE_OFFSETS, [0, 1], 'clamp'),
-  }));
+  const barOpacity = useDerivedValue(() =>
+    interpolate(scrollOffset.get(), FADE_OFFSETS, [0, 1], 'clamp'),
+  );
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: barOpacity.get() }));
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingTop: topInset + VERTICAL_PADDING }]}>
+      {topInset > 0 && (
+        <StatusBarScrim topInset={topInset} barOpacity={barOpacity} />
+      )}
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.background, fadeStyle]}
       />
@@ -77,7 +87,7 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     gap: 8,
     paddingHorizontal: GUTTER,
-    paddingVertical: 10,
+    paddingBottom: VERTICAL_PADDING,
     pointerEvents: 'box-none',
   },
   background: {
