@@ -5,6 +5,7 @@ import {
   getVisibleText,
   goOffline,
   submitSignIn,
+  waitUntilCached,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -41,9 +42,7 @@ test('a cold start offline shows an opened listing and its seller', async ({
   page,
 }) => {
   await page.goto(BIKE_URL);
-  await page.waitForFunction(() =>
-    localStorage.getItem('tumas.queryCache')?.includes('Jana Kováčová'),
-  );
+  await waitUntilCached(page, 'Jana Kováčová');
   await goOffline(page);
 
   await page.reload();
@@ -140,17 +139,21 @@ test('a link to a hidden listing says that it is unavailable', async ({
   await expect(getHeading(page, 'Inzerát už nie je dostupný')).toBeVisible();
 });
 
-test('Message seller signs a guest in and opens the conversation', async ({
+test('a double tap on Message seller signs a guest in and opens one conversation', async ({
   page,
   backend,
 }) => {
   const buyer = await backend.createMember();
   await page.goto(BIKE_URL);
 
-  await getButton(page, 'Napísať predajcovi').click();
+  await getButton(page, 'Napísať predajcovi').evaluate(button => {
+    button.click();
+    button.click();
+  });
   await submitSignIn(page, buyer);
 
   await expect(page).toHaveURL(`/messages/mountainBike250_${buyer.userId}`);
+  await expect(page.getByPlaceholder('Napíšte správu')).toHaveCount(1);
 });
 
 test('Ask assistant returns to the tabs with the listing', async ({ page }) => {

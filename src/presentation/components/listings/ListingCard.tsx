@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../domain/models/listing';
 import type { Position } from '../../../domain/models/place';
 import { cacheListing } from '../../hooks/useListing';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import {
   formatLocation,
   formatPrice,
@@ -58,7 +58,7 @@ export const ListingCard = memo(
     // Renders the card again when the language changes.
     useTranslation();
     const styles = useStyles();
-    const navigation = useNavigation();
+    const pushScreen = usePushScreen();
     const userOrigin = useOrigin();
     const price = formatPrice(listing.priceCents);
     const location = formatLocation(listing, origin ?? userOrigin);
@@ -66,9 +66,7 @@ export const ListingCard = memo(
     const openListing = (): void => {
       cacheListing(listing);
       // A push, so that Back from a similar listing returns to the previous one.
-      navigation.dispatch(
-        StackActions.push('ListingDetail', { listingId: listing.id }),
-      );
+      pushScreen('ListingDetail', { listingId: listing.id });
     };
 
     return (

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { buildConversationId } from '../../../../domain/models/ids';
 import type { Listing } from '../../../../domain/models/listing';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
@@ -11,10 +10,10 @@ import { IconButton } from '../../../components/common/IconButton';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { Typography } from '../../../components/common/Typography';
 import { useOwnerActions } from '../../../hooks/useOwnerActions';
-import { useRequireMember } from '../../../hooks/useRequireMember';
 import { GUTTER } from '../../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { createStylesHook } from '../../../theme/useTheme';
+import { useOpenConversation } from '../hooks/useOpenConversation';
 
 interface Props {
   listing: Listing;
@@ -24,17 +23,7 @@ export const BuyerActionBar = ({ listing }: Props): ReactNode => {
   const { t } = useTranslation('listing');
   const styles = useStyles();
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
-
-  const openConversation = async (): Promise<void> => {
-    const userId = await requireMember();
-    // A guest may sign in as the seller.
-    if (userId !== null && userId !== listing.sellerId) {
-      navigation.navigate('Conversation', {
-        conversationId: buildConversationId(listing.id, userId),
-      });
-    }
-  };
+  const openConversation = useOpenConversation(listing);
 
   const openAssistant = (): void =>
     navigation.dispatch(
