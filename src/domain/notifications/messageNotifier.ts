@@ -36,6 +36,13 @@ export const clearNotificationGroup = async (
   }
 };
 
+export const clearAllNotifications = async (
+  tray: NotificationTray,
+): Promise<void> => {
+  const notifications = await tray.listDisplayed();
+  await tray.cancel(notifications.map(notification => notification.id));
+};
+
 const shouldNotify = (message: PushMessage, state: NotifierState): boolean =>
   message.recipientId === state.userId &&
   state.isEnabled &&

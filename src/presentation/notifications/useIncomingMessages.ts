@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { getFailure } from '../../domain/models/errors';
 import {
+  clearAllNotifications,
   createMessageNotifier,
   type NotificationContent,
   type NotifierState,
@@ -37,6 +38,8 @@ export const useIncomingMessages = (): void => {
 
   useEffect(() => {
     if (userId === null) {
+      // The server can end a session too, without a sign-out on this device.
+      clearAllNotifications(notificationTray).catch(crashReporter.reportError);
       return;
     }
     const notifyMember = createMessageNotifier({
