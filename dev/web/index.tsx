@@ -12,7 +12,7 @@ import {
   DEV_FIREBASE_OPTIONS,
   DEV_LINKS,
 } from '../devBackend';
-import { getStandInUrl, STACK_PORTS } from '../stack/stackConfig';
+import { getStandInUrl, PROJECT_ID, STACK_PORTS } from '../stack/stackConfig';
 import { createLocalMediaStore } from '../standIns/media/localMediaStore';
 import { createLocalPushChannel } from '../standIns/push/localPushChannel';
 import { browserDevice } from './browserDevice';
@@ -23,8 +23,11 @@ const ports =
     ? STACK_PORTS.dev
     : STACK_PORTS.test;
 
+// The app benchmark keeps its data in projects of its own.
+const projectId = localStorage.getItem('dev.projectId') ?? PROJECT_ID;
+
 const firebase = initializeFirebase(
-  DEV_FIREBASE_OPTIONS,
+  { ...DEV_FIREBASE_OPTIONS, projectId },
   browserLocalPersistence,
 );
 connectEmulators(firebase, ports);
