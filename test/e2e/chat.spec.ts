@@ -8,6 +8,7 @@ import {
   goOffline,
   goOnline,
   openTab,
+  waitUntilCached,
 } from './support/actions';
 import {
   expect,
@@ -19,13 +20,6 @@ import {
   sendMessage,
   test,
 } from './support/chatFixtures';
-
-const waitUntilCached = (page, text) =>
-  expect
-    .poll(() =>
-      page.evaluate(() => localStorage.getItem('tumas.queryCache') ?? ''),
-    )
-    .toContain(text);
 
 test('check 11: a message sent in airplane mode is pending, survives a restart and is delivered once online', async ({
   page,
@@ -81,6 +75,20 @@ test('unsent text survives a restart', async ({ page, thread }) => {
   await getComposer(page).fill('Dobrý deň, chcel by som');
   await page.reload();
   await expect(getComposer(page)).toHaveValue('Dobrý deň, chcel by som');
+});
+
+test('Message seller returns to the thread that opened the listing', async ({
+  page,
+  listing,
+  thread,
+}) => {
+  await openAsMember(page, thread.path, thread.buyer);
+  await page.getByRole('button', { name: listing.title }).click();
+
+  await getButton(page, 'Napísať predajcovi').click();
+
+  await expect(getComposer(page)).toBeVisible();
+  await expect(page.getByPlaceholder('Napíšte správu')).toHaveCount(1);
 });
 
 test('a text over the limit is kept and explained', async ({
@@ -209,6 +217,7 @@ test('the thread of a deleted account opens and clears the badge', async ({
   await thread.storeMessage(thread.buyer, 'Dobrý deň');
   await thread.storeMessage(thread.buyer, 'Je lampa voľná?');
   await backend.db.doc(`users/${thread.buyer.userId}`).set({ deleted: true });
+  await expect.poll(thread.readConversation).toMatchObject({ buyerName: null });
   await openAsMember(page, '/messages', seller);
   await expectUnreadCount(page, 2);
   await getConversationRow(page, 'Vymazaný používateľ').click();
@@ -230,6 +239,7 @@ test('a paused member is told until when and keeps the text', async ({
   await backend.db
     .doc(`users/${thread.buyer.userId}`)
     .update({ conversationsPausedUntil: new Date(Date.now() + 600_000) });
+  await page.reload();
   await expect(
     getVisibleText(page, /Ďalšiu môžete začať .* o \d+:\d\d/),
   ).toBeVisible();

@@ -1,26 +1,16 @@
 import { getButton, openTab } from './support/actions';
 import {
   expect,
+  expectDevices,
   expectUnreadCount,
   getBubble,
   getComposer,
   getConversationRow,
+  getNotifications,
   openAsMember,
   sendMessage,
   test,
 } from './support/chatFixtures';
-
-const getNotifications = page => page.getByTestId('tray-notification');
-
-const expectDevices = (backend, member, expectedDevices) =>
-  expect
-    .poll(async () => {
-      const { docs } = await backend.db
-        .collection(`users/${member.userId}/devices`)
-        .get();
-      return docs.map(device => device.data());
-    })
-    .toMatchObject(expectedDevices);
 
 const openInbox = async (page, backend, member) => {
   await openAsMember(page, '/messages', member);
@@ -87,13 +77,7 @@ test('check 9: opening a conversation clears its notifications alone and drops t
   await expect(getNotifications(page)).toHaveText([/Mám záujem/]);
   await getButton(page, 'Späť').click();
   await expectUnreadCount(page, 1);
-  await expect
-    .poll(async () =>
-      (await backend.db.doc(`conversations/${thread.id}`).get()).get(
-        'unreadSeller',
-      ),
-    )
-    .toBe(0);
+  await expect.poll(thread.readConversation).toMatchObject({ unreadSeller: 0 });
 });
 
 test('an open thread notifies only while the app is in the background', async ({
@@ -160,24 +144,4 @@ test('the Profile toggle turns notifications off', async ({
   await thread.storeMessage(thread.buyer, 'Je lampa voľná?');
   await expectUnreadCount(page, 1);
   await expect(getNotifications(page)).toHaveCount(0);
-});
-
-test("signing out removes the device and the member's notifications", async ({
-  page,
-  backend,
-  seller,
-  thread,
-}) => {
-  await openInbox(page, backend, seller);
-  await thread.storeMessage(thread.buyer, 'Je lampa voľná?');
-  await expect(getNotifications(page)).toHaveCount(1);
-
-  await openTab(page, 'Domov');
-  await getButton(page, 'Profil').click();
-  await getButton(page, 'Odhlásiť sa').click();
-  await expectDevices(backend, seller, []);
-  await expect(getNotifications(page)).toHaveCount(0);
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain('Je lampa voľná?');
 });

@@ -19,6 +19,18 @@ export const expectUnreadCount = (page, count) =>
     count === 0 ? 'Správy' : `Správy, neprečítané: ${count}`,
   );
 
+export const getNotifications = page => page.getByTestId('tray-notification');
+
+export const expectDevices = (backend, member, expectedDevices) =>
+  expect
+    .poll(async () => {
+      const { docs } = await backend.db
+        .collection(`users/${member.userId}/devices`)
+        .get();
+      return docs.map(device => device.data());
+    })
+    .toMatchObject(expectedDevices);
+
 export const sendMessage = async (page, text) => {
   await getComposer(page).fill(text);
   await getButton(page, 'Odoslať').click();
@@ -61,6 +73,7 @@ const buildThread = (db, listing, buyer) => {
         )
         .toBe(message.id);
     },
+    readConversation: async () => (await messagesRef.parent.get()).data(),
     listMessages: async () =>
       (await messagesRef.orderBy('sentAt').get()).docs.map(message =>
         message.data(),
