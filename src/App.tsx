@@ -9,6 +9,7 @@ import {
   ServicesContext,
 } from './presentation/context/ServicesContext';
 import { RootNavigator } from './presentation/navigation/RootNavigator';
+import { DeletedAccountCleanup } from './presentation/screens/deleteAccount/DeletedAccountCleanup';
 import { BackgroundTasks } from './presentation/startup/BackgroundTasks';
 import { useStartup } from './presentation/startup/useStartup';
 import { queryClient } from './presentation/store/queryCache';
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export const App = ({ services }: Props): ReactNode => {
-  const isLoaded = useStartup(services.outbox);
+  const { isLoaded, hasUnreadableRecord } = useStartup(services);
   return (
     <ThemedRoot>
       <ErrorBoundary crashReporter={services.crashReporter}>
@@ -27,7 +28,8 @@ export const App = ({ services }: Props): ReactNode => {
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
               <RootNavigator />
-              <BackgroundTasks />
+              <BackgroundTasks hasUnreadableRecord={hasUnreadableRecord} />
+              <DeletedAccountCleanup />
               <ToastHost />
               <ConfirmationHost />
             </QueryClientProvider>
