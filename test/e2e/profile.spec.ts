@@ -110,3 +110,36 @@ test('account deletion removes the member and their listing', async ({
     )
     .toMatchObject({ status: 'deleted', title: '' });
 });
+
+test('a deletion from another device signs this one out and clears it', async ({
+  page,
+  backend,
+}) => {
+  const member = await backend.createMember();
+  await signIn(page, member);
+  await openTab(page, 'Poradca');
+  await getField(page, 'Opýtajte sa poradcu').fill('Súkromná otázka');
+  await page.goto('about:blank');
+
+  await backend.db.doc(`users/${member.userId}`).set({ deleted: true });
+  await backend.auth.deleteUser(member.userId);
+  await page.goto('/profile');
+
+  await expect(getVisibleText(page, 'Váš účet sme vymazali.')).toBeVisible();
+  await expect(getButton(page, 'Prihlásiť sa')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('Súkromná');
+});
+
+test('a disabled account is signed out at the next start', async ({
+  page,
+  backend,
+}) => {
+  const member = await openOwnProfile(page, backend);
+
+  await backend.auth.updateUser(member.userId, { disabled: true });
+  await page.reload();
+
+  await expect(getButton(page, 'Prihlásiť sa')).toBeVisible();
+});

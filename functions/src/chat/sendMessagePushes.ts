@@ -12,6 +12,8 @@ import {
 } from '../../../src/domain/notifications/device';
 import type { ServerContext } from '../serverContext';
 
+const MAX_NOTIFIED_DEVICE_COUNT = 10;
+
 export const sendMessagePushes = async (
   { db, pushSender }: ServerContext,
   conversation: Conversation,
@@ -27,6 +29,8 @@ export const sendMessagePushes = async (
   }
   const devices = await db
     .collection(`users/${pushMessage.recipientId}/devices`)
+    .orderBy('updatedAt', 'desc')
+    .limit(MAX_NOTIFIED_DEVICE_COUNT)
     .get();
   const pushTokens = selectPushTokens(
     parseDocuments(deviceSchema, devices.docs),

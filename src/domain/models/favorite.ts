@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const favoriteSchema = z.object({
+const favoriteSchema = z.object({
   savedAt: z.number(),
   deviceId: z.string(),
   /** The listing's price when it was saved. */
@@ -8,6 +8,12 @@ export const favoriteSchema = z.object({
 });
 export type Favorite = z.infer<typeof favoriteSchema>;
 
-/** Favorites by listing id. */
-export const favoritesSchema = z.record(z.string(), favoriteSchema);
+/**
+ * Favorites by listing id. The rules cannot validate single entries, so a
+ * malformed one is kept and listed last, where the user can remove it.
+ */
+export const favoritesSchema = z.record(
+  z.string(),
+  favoriteSchema.catch({ savedAt: 0, deviceId: '', priceCents: null }),
+);
 export type Favorites = z.infer<typeof favoritesSchema>;

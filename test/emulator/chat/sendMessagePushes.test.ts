@@ -14,7 +14,7 @@ const storeDevice = (userId, pushToken, overrides = {}) =>
   });
 
 const listPushTokens = () =>
-  server.sendPush.mock.calls.map(([pushToken]) => pushToken);
+  server.sendPush.mock.calls.map(([pushToken]) => pushToken).sort();
 
 beforeEach(async () => {
   server = await createChatServer();
@@ -75,4 +75,15 @@ it('reaches the other devices when one token is rejected', async () => {
   server.sendPush.mockRejectedValueOnce(new Error('Unregistered token'));
   await server.sendMessage();
   expect(listPushTokens()).toEqual(['sellerPhone', 'sellerTablet']);
+});
+
+it('pushes only to the ten most recently used devices', async () => {
+  const newerTokens = Array.from({ length: 10 }, (_, index) => `newer${index}`);
+  await Promise.all(
+    newerTokens.map(pushToken =>
+      storeDevice('seller', pushToken, { updatedAt: new Date(NOW + 1) }),
+    ),
+  );
+  await server.sendMessage();
+  expect(listPushTokens()).toEqual(newerTokens);
 });

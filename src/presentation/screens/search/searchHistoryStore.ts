@@ -14,6 +14,7 @@ import {
   type SearchQuery,
 } from '../../../domain/search/state/searchQuery';
 import { i18n } from '../../i18n/i18n';
+import { buildLenientArraySchema } from '../../../domain/storage/deviceRecord';
 import { createPersistedStore } from '../../store/persistedStore';
 import { showToast } from '../../store/toastStore';
 
@@ -24,8 +25,8 @@ export const useSearchHistoryStore = createPersistedStore<{
   key: 'tumas.searchHistory',
   version: 1,
   schema: z.object({
-    recentSearches: z.array(z.string()),
-    savedSearches: z.array(savedSearchSchema),
+    recentSearches: buildLenientArraySchema(z.string()),
+    savedSearches: buildLenientArraySchema(savedSearchSchema),
   }),
   initialState: { recentSearches: [], savedSearches: [] },
   isPrivate: true,

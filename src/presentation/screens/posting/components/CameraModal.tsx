@@ -8,6 +8,7 @@ import type { DraftPhoto } from '../../../../domain/posting/draft';
 import { Button } from '../../../components/common/Button';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { Typography } from '../../../components/common/Typography';
+import { useCloseOnBlur } from '../../../components/common/useCloseOnBlur';
 import type { CameraHandle } from '../../../context/nativeViews';
 import { useServices } from '../../../context/ServicesContext';
 import { useIsForeground } from '../../../hooks/useIsForeground';
@@ -42,6 +43,7 @@ export const CameraModal = ({
     onSuccess: uri => uri && onCapture(uri),
     onError,
   });
+  useCloseOnBlur(onClose);
 
   return (
     <Modal
