@@ -18,10 +18,13 @@ export const BrowserPager = ({
   const [size, setSize] = useState({ width: 0, height: 0 });
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({
-      x: currentIndex.current * size.width,
-      animated: false,
-    });
+    // Scrolling forces a layout, which the first page does not need.
+    if (currentIndex.current > 0) {
+      scrollRef.current?.scrollTo({
+        x: currentIndex.current * size.width,
+        animated: false,
+      });
+    }
   }, [size.width]);
 
   return (

@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useTheme';
@@ -14,19 +14,16 @@ interface Props {
   colorValue?: string;
 }
 
-export const Icon = ({
-  name,
-  size = 22,
-  color = 'text',
-  colorValue,
-}: Props): ReactNode => {
-  const colors = useColors();
-  return (
-    <MaterialDesignIcons
-      name={name}
-      size={size}
-      color={colorValue ?? colors[color]}
-      aria-hidden
-    />
-  );
-};
+export const Icon = memo(
+  ({ name, size = 22, color = 'text', colorValue }: Props): ReactNode => {
+    const colors = useColors();
+    return (
+      <MaterialDesignIcons
+        name={name}
+        size={size}
+        color={colorValue ?? colors[color]}
+        aria-hidden
+      />
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
@@ -11,27 +11,29 @@ interface Props extends TextProps {
   isCentered?: boolean;
 }
 
-export const Typography = ({
-  variant = 'body',
-  color = 'text',
-  isCentered = false,
-  style,
-  ...textProps
-}: Props): ReactNode => {
-  const colors = useColors();
-  return (
-    <Text
-      maxFontSizeMultiplier={2}
-      style={[
-        styles[variant],
-        { color: colors[color] },
-        isCentered && styles.centered,
-        style,
-      ]}
-      {...textProps}
-    />
-  );
-};
+export const Typography = memo(
+  ({
+    variant = 'body',
+    color = 'text',
+    isCentered = false,
+    style,
+    ...textProps
+  }: Props): ReactNode => {
+    const colors = useColors();
+    return (
+      <Text
+        maxFontSizeMultiplier={2}
+        style={[
+          styles[variant],
+          { color: colors[color] },
+          isCentered && styles.centered,
+          style,
+        ]}
+        {...textProps}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,

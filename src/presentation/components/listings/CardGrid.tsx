@@ -3,7 +3,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useMemo,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, GUTTER } from '../../theme/metrics';
@@ -67,23 +73,26 @@ export const CardGrid = <Item extends Identified>({
 }: Props<Item>): ReactNode => {
   const rows = useMemo(() => buildRows(sections), [sections]);
 
-  const renderRow = ({ item: row }: { item: GridRow<Item> }): ReactElement =>
-    row.type === 'title' ? (
-      <Typography variant="title" role="heading" style={styles.title}>
-        {row.title}
-      </Typography>
-    ) : (
-      <View style={styles.row}>
-        {COLUMN_INDEXES.map(columnIndex => {
-          const item = row.items[columnIndex];
-          return (
-            <View key={columnIndex} style={styles.cell}>
-              {item && renderCard(item)}
-            </View>
-          );
-        })}
-      </View>
-    );
+  const renderRow = useCallback(
+    ({ item: row }: { item: GridRow<Item> }): ReactElement =>
+      row.type === 'title' ? (
+        <Typography variant="title" role="heading" style={styles.title}>
+          {row.title}
+        </Typography>
+      ) : (
+        <View style={styles.row}>
+          {COLUMN_INDEXES.map(columnIndex => {
+            const item = row.items[columnIndex];
+            return (
+              <View key={columnIndex} style={styles.cell}>
+                {item && renderCard(item)}
+              </View>
+            );
+          })}
+        </View>
+      ),
+    [renderCard],
+  );
 
   return (
     <FlashList

@@ -2,10 +2,12 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '../../components/common/Deferred';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
+import { UpdateOnFocus } from '../../components/common/UpdateOnFocus';
 import { Typography } from '../../components/common/Typography';
 import { CardGrid, type CardGridRef } from '../../components/listings/CardGrid';
 import { GridSkeleton } from '../../components/skeletons/GridSkeleton';
@@ -18,7 +20,6 @@ import {
   restartFavoritesListener,
   useFavoritesListenerStore,
 } from './hooks/useFavoritesSync';
-import { useLastFocusedValue } from './hooks/useLastFocusedValue';
 
 const renderCard = ({ id, savedPriceCents }: FavoriteItem): ReactElement => (
   <FavoriteCard listingId={id} savedPriceCents={savedPriceCents} />
@@ -29,8 +30,7 @@ const FavoritesOfUser = ({
 }: TabScreenProps<'Favorites'>): ReactNode => {
   const { t } = useTranslation('favorites');
   const gridRef = useRef<CardGridRef<FavoriteItem>>(null);
-  // A heart pressed on another screen must not shift these cards and restart their listeners.
-  const { items, isLoaded } = useLastFocusedValue(useFavoriteItems());
+  const { items, isLoaded } = useFavoriteItems();
   const syncError = useFavoritesListenerStore(state => state.error);
   const sections = useMemo(() => [{ items }], [items]);
   useScrollToTop(gridRef);
@@ -63,18 +63,23 @@ const FavoritesOfUser = ({
       isTab
       header={<TabHeader title={t('title')} trailing={countLabel} />}
     >
-      <CardGrid
-        ref={gridRef}
-        sections={sections}
-        renderCard={renderCard}
-        ListHeaderComponent={
-          <FavoritesNotices
-            favoriteCount={items.length}
-            syncError={syncError}
+      {/* A heart pressed on another screen must not shift these cards and restart their listeners. */}
+      <UpdateOnFocus>
+        <Deferred fallback={items.length > 0 && <GridSkeleton />}>
+          <CardGrid
+            ref={gridRef}
+            sections={sections}
+            renderCard={renderCard}
+            ListHeaderComponent={
+              <FavoritesNotices
+                favoriteCount={items.length}
+                syncError={syncError}
+              />
+            }
+            ListEmptyComponent={placeholder}
           />
-        }
-        ListEmptyComponent={placeholder}
-      />
+        </Deferred>
+      </UpdateOnFocus>
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,55 +22,57 @@ interface Props extends Pick<
   userId: string;
 }
 
-export const ListingBar = ({
-  listingId,
-  userId,
-  conversation,
-  listing,
-  isListingUnavailable,
-}: Props): ReactNode => {
-  const { t } = useTranslation('chat');
-  const styles = useStyles();
-  const title = listing?.title ?? conversation?.listingTitle;
-  if (title === undefined) {
-    return null;
-  }
-  const badge = listing && getStatusBadge(listing);
-  return (
-    <View style={styles.bar}>
-      <ListingRow
-        listingId={listingId}
-        title={title}
-        coverPhotoId={
-          conversation ? conversation.coverPhotoId : listing?.photoIds[0]
-        }
-        disabled={isListingUnavailable}
-        trailing={
-          !isListingUnavailable && (
-            <Icon name="chevron-right" color="textSecondary" />
-          )
-        }
-      >
-        {isListingUnavailable && (
-          <Typography variant="note" color="textSecondary">
-            {t('thread.listingUnavailable')}
-          </Typography>
-        )}
-        {listing && (
-          <View style={styles.details}>
-            <Typography variant="bodyStrong" color="primary">
-              {formatPrice(listing.priceCents)}
+export const ListingBar = memo(
+  ({
+    listingId,
+    userId,
+    conversation,
+    listing,
+    isListingUnavailable,
+  }: Props): ReactNode => {
+    const { t } = useTranslation('chat');
+    const styles = useStyles();
+    const title = listing?.title ?? conversation?.listingTitle;
+    if (title === undefined) {
+      return null;
+    }
+    const badge = listing && getStatusBadge(listing);
+    return (
+      <View style={styles.bar}>
+        <ListingRow
+          listingId={listingId}
+          title={title}
+          coverPhotoId={
+            conversation ? conversation.coverPhotoId : listing?.photoIds[0]
+          }
+          disabled={isListingUnavailable}
+          trailing={
+            !isListingUnavailable && (
+              <Icon name="chevron-right" color="textSecondary" />
+            )
+          }
+        >
+          {isListingUnavailable && (
+            <Typography variant="note" color="textSecondary">
+              {t('thread.listingUnavailable')}
             </Typography>
-            {badge && <Badge {...badge} />}
-          </View>
+          )}
+          {listing && (
+            <View style={styles.details}>
+              <Typography variant="bodyStrong" color="primary">
+                {formatPrice(listing.priceCents)}
+              </Typography>
+              {badge && <Badge {...badge} />}
+            </View>
+          )}
+        </ListingRow>
+        {listing?.sellerId === userId && isPublicStatus(listing.status) && (
+          <SellerActions listing={listing} />
         )}
-      </ListingRow>
-      {listing?.sellerId === userId && isPublicStatus(listing.status) && (
-        <SellerActions listing={listing} />
-      )}
-    </View>
-  );
-};
+      </View>
+    );
+  },
+);
 
 const useStyles = createStylesHook(colors => ({
   bar: {

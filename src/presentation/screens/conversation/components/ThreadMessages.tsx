@@ -4,6 +4,7 @@ import { type FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ThreadRow } from '../../../../domain/chat/buildThread';
 import { MessageList } from '../../../components/chat/MessageList';
+import { Deferred } from '../../../components/common/Deferred';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { LoadingState } from '../../../components/common/LoadingState';
 import { Notice } from '../../../components/common/Notice';
@@ -43,23 +44,31 @@ export const ThreadMessages = ({
   const isOnline = useIsOnline();
   if (rows.length > 0 && !error) {
     return (
-      <MessageList
-        ref={listRef}
-        items={rows}
-        renderItem={renderRow}
-        onOldestReached={olderPage.load}
-        header={
-          olderPage.hasOlder || !isLoaded ? (
-            <PageIndicator error={olderPage.error} onRetry={olderPage.load} />
-          ) : (
-            <Notice
-              tone="tip"
-              icon="shield-check-outline"
-              body={t('thread.safetyTip')}
-            />
-          )
+      <Deferred
+        fallback={
+          <View style={styles.placeholder}>
+            <ThreadSkeleton />
+          </View>
         }
-      />
+      >
+        <MessageList
+          ref={listRef}
+          items={rows}
+          renderItem={renderRow}
+          onOldestReached={olderPage.load}
+          header={
+            olderPage.hasOlder || !isLoaded ? (
+              <PageIndicator error={olderPage.error} onRetry={olderPage.load} />
+            ) : (
+              <Notice
+                tone="tip"
+                icon="shield-check-outline"
+                body={t('thread.safetyTip')}
+              />
+            )
+          }
+        />
+      </Deferred>
     );
   }
 

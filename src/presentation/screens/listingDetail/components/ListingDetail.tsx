@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -13,6 +13,7 @@ import {
 } from '../../../../domain/models/listing';
 import type { OutboxEntry } from '../../../../domain/outbox/Outbox';
 import { PhotoImage } from '../../../components/common/PhotoImage';
+import { Deferred } from '../../../components/common/Deferred';
 import { Screen } from '../../../components/common/Screen';
 import { DescriptionCard } from '../../../components/listingDetail/DescriptionCard';
 import { DetailSections } from '../../../components/listingDetail/DetailSections';
@@ -43,8 +44,6 @@ export const ListingDetail = ({ listing, outboxEntries }: Props): ReactNode => {
   const insets = useSafeAreaInsets();
   // Offline, the banner is between the status bar and the photo.
   const isFullBleed = useIsOnline();
-  // The map and the rail are costly and start off screen, so the first render omits them.
-  const isFirstRenderDone = useDeferredValue(true, false);
   const scrollOffset = useSharedValue(0);
   const trackScrollOffset = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.y);
@@ -92,23 +91,21 @@ export const ListingDetail = ({ listing, outboxEntries }: Props): ReactNode => {
               outboxEntries={outboxEntries}
               isOwner={isOwner}
             />
-            <DescriptionCard description={listing.description} />
-            {isOnOffer && <SafetyCard content={listing} />}
-            <SellerCard sellerId={listing.sellerId} />
-            {isFirstRenderDone && (
-              <>
-                <AreaCard center={listing} />
-                {isOnOffer && !isOwner && (
-                  <ReportButton listingId={listing.id} />
-                )}
-                {!isOwner && <SimilarRail listing={listing} />}
-              </>
-            )}
+            <Deferred>
+              <DescriptionCard description={listing.description} />
+              {isOnOffer && <SafetyCard content={listing} />}
+              <SellerCard sellerId={listing.sellerId} />
+              <AreaCard center={listing} />
+              {isOnOffer && !isOwner && <ReportButton listingId={listing.id} />}
+              {!isOwner && <SimilarRail listing={listing} />}
+            </Deferred>
           </DetailSections>
         </Animated.ScrollView>
       </View>
-      {isOwner && !hasFailedWrite && <OwnerActionBar listing={listing} />}
-      {!isOwner && isOnOffer && <BuyerActionBar listing={listing} />}
+      <Deferred>
+        {isOwner && !hasFailedWrite && <OwnerActionBar listing={listing} />}
+        {!isOwner && isOnOffer && <BuyerActionBar listing={listing} />}
+      </Deferred>
     </Screen>
   );
 };

@@ -7,6 +7,7 @@ import { buildInbox, type InboxRow } from '../../../../domain/chat/buildInbox';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { LoadingState } from '../../../components/common/LoadingState';
 import { PageIndicator } from '../../../components/common/PageIndicator';
+import { UpdateOnFocus } from '../../../components/common/UpdateOnFocus';
 import { RowsSkeleton } from '../../../components/skeletons/RowsSkeleton';
 import { useServices } from '../../../context/ServicesContext';
 import { useLivePages } from '../../../hooks/useLivePages';
@@ -63,21 +64,23 @@ export const Inbox = ({ userId }: Props): ReactNode => {
     );
   }
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      renderItem={({ item }) => <ConversationRow {...item} userId={userId} />}
-      keyExtractor={row => row.id}
-      getItemType={row => (row.isFirstOfListing ? 'first' : 'next')}
-      // Keeping the position would put a new conversation above the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={olderPage.load}
-      onEndReachedThreshold={0.3}
-      ListFooterComponent={
-        olderPage.hasOlder ? (
-          <PageIndicator error={olderPage.error} onRetry={olderPage.load} />
-        ) : null
-      }
-    />
+    <UpdateOnFocus>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={({ item }) => <ConversationRow {...item} userId={userId} />}
+        keyExtractor={row => row.id}
+        getItemType={row => (row.isFirstOfListing ? 'first' : 'next')}
+        // Keeping the position would put a new conversation above the screen.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={olderPage.load}
+        onEndReachedThreshold={0.3}
+        ListFooterComponent={
+          olderPage.hasOlder ? (
+            <PageIndicator error={olderPage.error} onRetry={olderPage.load} />
+          ) : null
+        }
+      />
+    </UpdateOnFocus>
   );
 };

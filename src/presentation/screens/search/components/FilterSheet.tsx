@@ -13,6 +13,7 @@ import {
   type SearchFilters,
 } from '../../../../domain/search/state/searchQuery';
 import { Button } from '../../../components/common/Button';
+import { Deferred } from '../../../components/common/Deferred';
 import { Sheet } from '../../../components/common/Sheet';
 import { formatCondition } from '../../../i18n/formatListing';
 import { useFilterForm } from '../hooks/useFilterForm';
@@ -77,27 +78,31 @@ export const FilterSheet = ({
           />
           <PriceFields form={form} onSubmit={applyFilters} />
         </View>
-        <View style={styles.section}>
-          <AreaFields form={form} originRequest={originRequest} />
-        </View>
-        <ChipGroup
-          title={t('filters.condition')}
-          values={[null, ...CONDITIONS]}
-          selectedValue={condition}
-          getLabel={value =>
-            value ? formatCondition(value, category) : t('filters.anyCondition')
-          }
-          onSelect={value => setValue('condition', value)}
-        />
-        <ChipGroup
-          title={t('filters.category')}
-          values={[null, ...CATEGORIES]}
-          selectedValue={category}
-          getLabel={value =>
-            value ? t(`common:sections.${value}`) : t('filters.anyCategory')
-          }
-          onSelect={value => setValue('category', value)}
-        />
+        <Deferred>
+          <View style={styles.section}>
+            <AreaFields form={form} originRequest={originRequest} />
+          </View>
+          <ChipGroup
+            title={t('filters.condition')}
+            values={[null, ...CONDITIONS]}
+            selectedValue={condition}
+            getLabel={value =>
+              value
+                ? formatCondition(value, category)
+                : t('filters.anyCondition')
+            }
+            onSelect={value => setValue('condition', value)}
+          />
+          <ChipGroup
+            title={t('filters.category')}
+            values={[null, ...CATEGORIES]}
+            selectedValue={category}
+            getLabel={value =>
+              value ? t(`common:sections.${value}`) : t('filters.anyCategory')
+            }
+            onSelect={value => setValue('category', value)}
+          />
+        </Deferred>
       </View>
     </Sheet>
   );

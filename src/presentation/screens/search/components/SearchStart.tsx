@@ -1,7 +1,8 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { parseQuery } from '../../../../domain/search/parseQuery';
 import { getQuerySignature } from '../../../../domain/search/state/searchHistory';
 import {
   createQuery,
@@ -24,12 +25,20 @@ interface Props {
   dispatch: SearchDispatch;
 }
 
+const WARM_UP_QUERY = 'nový bicykel do 300 eur pri Žiline';
+
 /** The content of the Search screen while the query is empty. */
 export const SearchStart = memo(({ dispatch }: Props): ReactNode => {
   const { t } = useTranslation('search');
   const { savedSearches, recentSearches } = useSearchHistoryStore();
   const openQuery = (query: SearchQuery): void =>
     dispatch({ type: 'openQuery', query });
+
+  // The first parse builds the word tables, which would delay the first keystroke.
+  useEffect(() => {
+    const timer = setTimeout(() => parseQuery(WARM_UP_QUERY));
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <ScrollView

@@ -6,6 +6,7 @@ import {
   isQueryTooLong,
   type SearchQuery,
 } from '../../../../domain/search/state/searchQuery';
+import { Deferred } from '../../../components/common/Deferred';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { GUTTER } from '../../../theme/metrics';
@@ -77,7 +78,9 @@ export const SearchView = ({ initialQuery }: Props): ReactNode => {
           </View>
         </>
       ) : (
-        <SearchStart dispatch={dispatch} />
+        <Deferred>
+          <SearchStart dispatch={dispatch} />
+        </Deferred>
       )}
     </Screen>
   );
