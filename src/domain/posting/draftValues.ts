@@ -1,9 +1,9 @@
 import { findTownByName } from '../places/towns';
+import { formatPriceText } from '../wording/formatPriceText';
 import type { Draft } from './draft';
 import {
   buildListingLocation,
   type FieldName,
-  formatPriceText,
   type FormValues,
   formValuesSchema,
   type ListingLocation,

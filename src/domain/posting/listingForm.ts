@@ -4,6 +4,7 @@ import { LIMITS } from '../models/limits';
 import { CATEGORIES, CONDITIONS, type ListingContent } from '../models/listing';
 import type { Town } from '../models/place';
 import { roundPosition } from '../places/distance';
+import { formatPriceText } from '../wording/formatPriceText';
 import { getPriceError, parsePrice } from './parsePrice';
 
 export const listingLocationSchema = z.object({
@@ -36,10 +37,6 @@ export const buildListingLocation = (town: Town): ListingLocation => ({
   town: town.name,
   ...roundPosition(town),
 });
-
-/** The inverse of `parsePrice`: formats 2525 as "25,25" and 1000 as "10". */
-export const formatPriceText = (priceCents: number): string =>
-  (priceCents / 100).toFixed(2).replace('.00', '').replace('.', ',');
 
 const normalizeTitle = (title: string): string =>
   title.replace(/\s+/g, ' ').trim();

@@ -4,7 +4,6 @@ import type { MediaStore } from '../../../src/domain/ports/MediaStore';
 import type {
   ImageEncoder,
   PhotoFileStore,
-  PhotoGallery,
 } from '../../../src/domain/ports/photoPorts';
 import { readDataUri, toDataUri } from './testImages';
 
@@ -47,11 +46,6 @@ export const createFakePhotoFiles = (): PhotoFileStore & InMemoryFiles => {
     listIds: async () => [...files.keys()],
   };
 };
-
-/** The user picks `uris` every time. */
-export const createFakePhotoGallery = (uris: string[] = []): PhotoGallery => ({
-  pickPhotos: async maxCount => uris.slice(0, maxCount),
-});
 
 export const createFakeMediaStore = (): MediaStore & InMemoryFiles => {
   const files = new Map();

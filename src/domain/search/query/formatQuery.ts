@@ -1,5 +1,6 @@
 import type { Category, Condition } from '../../models/listing';
 import type { ParsedQuery } from '../../models/search';
+import { formatPriceText } from '../../wording/formatPriceText';
 
 const CATEGORY_PHRASES: Record<Category, string> = {
   electronics: 'elektronika',
@@ -19,9 +20,6 @@ const CONDITION_PHRASES: Record<Condition, string> = {
   forParts: 'na diely',
 };
 
-const formatEuros = (cents: number): string =>
-  `${(cents / 100).toFixed(2).replace('.00', '').replace('.', ',')} €`;
-
 /** Words `query` in Slovak phrases that `parseQuery` reads as the same filters. */
 export const formatQuery = (query: ParsedQuery): string =>
   [
@@ -29,8 +27,10 @@ export const formatQuery = (query: ParsedQuery): string =>
     query.text,
     query.condition !== null && CONDITION_PHRASES[query.condition],
     query.freeOnly && 'zadarmo',
-    query.minPriceCents !== null && `od ${formatEuros(query.minPriceCents)}`,
-    query.maxPriceCents !== null && `do ${formatEuros(query.maxPriceCents)}`,
+    query.minPriceCents !== null &&
+      `od ${formatPriceText(query.minPriceCents)} €`,
+    query.maxPriceCents !== null &&
+      `do ${formatPriceText(query.maxPriceCents)} €`,
     query.town !== null && `okolie ${query.town}`,
     query.radiusKm !== null && `+${query.radiusKm} km`,
   ]

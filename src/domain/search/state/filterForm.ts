@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { getPriceError, parsePrice } from '../../posting/parsePrice';
+import { formatPriceText } from '../../wording/formatPriceText';
 import {
   isPriceRangeInverted,
   type SearchFilters,
@@ -51,10 +52,8 @@ export const filterFormSchema = searchFiltersSchema
   });
 export type FilterFormValues = z.input<typeof filterFormSchema>;
 
-const formatPriceText = (cents: number | null): string =>
-  cents === null
-    ? ''
-    : (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2).replace('.', ',');
+const formatPriceBound = (cents: number | null): string =>
+  cents === null ? '' : formatPriceText(cents);
 
 export const getGiveawayMode = (filters: SearchFilters): GiveawayMode => {
   if (filters.freeOnly) {
@@ -71,6 +70,6 @@ export const getFilterFormValues = (
   town: filters.town,
   radiusKm: filters.radiusKm,
   giveawayMode: getGiveawayMode(filters),
-  minPrice: formatPriceText(filters.minPriceCents),
-  maxPrice: formatPriceText(filters.maxPriceCents),
+  minPrice: formatPriceBound(filters.minPriceCents),
+  maxPrice: formatPriceBound(filters.maxPriceCents),
 });
