@@ -71,8 +71,8 @@ export const createChatSenders = ({
     try {
       await commitOnce(
         setDoc(reference, fields),
-        async () =>
-          (await getDocFromServer(reference)).get('senderId') === userId,
+        reference,
+        stored => stored.get('senderId') === userId,
       );
     } catch (error) {
       if (getFailure(error).code === 'permissionDenied') {
@@ -86,9 +86,9 @@ export const createChatSenders = ({
     const reference = doc(db, 'conversations', conversationId, 'reads', userId);
     return commitOnce(
       setDoc(reference, { readAt: Timestamp.fromMillis(readAt) }),
+      reference,
       // Another device of the member may have stored a later marker.
-      async () =>
-        (await getDocFromServer(reference)).get('readAt')?.toMillis() >= readAt,
+      stored => stored.get('readAt')?.toMillis() >= readAt,
     );
   },
 });

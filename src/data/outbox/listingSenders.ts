@@ -102,8 +102,10 @@ export const createListingSenders = ({
         });
       }
     }
-    await commitOnce(buildBatch(db, sellerId, write).commit(), async () =>
-      isWriteStored(await getDocFromServer(reference), sellerId, write),
+    await commitOnce(
+      buildBatch(db, sellerId, write).commit(),
+      reference,
+      stored => isWriteStored(stored, sellerId, write),
     );
   };
   return { publishListing: sendWrite, editListing: sendWrite };

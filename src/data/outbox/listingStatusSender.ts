@@ -1,9 +1,4 @@
-import {
-  doc,
-  getDocFromServer,
-  serverTimestamp,
-  updateDoc,
-} from 'firebase/firestore';
+import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 
 import type { OperationSenders } from '../../domain/outbox/Outbox';
 import { commitOnce } from './commitOnce';
@@ -16,7 +11,8 @@ export const createListingStatusSender = ({
     const reference = doc(db, 'listings', listingId);
     return commitOnce(
       updateDoc(reference, { status, updatedAt: serverTimestamp() }),
-      async () => (await getDocFromServer(reference)).get('status') === status,
+      reference,
+      stored => stored.get('status') === status,
     );
   },
 });
