@@ -16,7 +16,7 @@ import {
   stackDb,
 } from '../support/callables';
 
-/** Several triggers start cold, one after another. */
+/** Several triggers start cold, one after another, behind those of the seed. */
 const TRIGGER_CHAIN_TIMEOUT_MS = 90_000;
 
 it.each([
@@ -84,10 +84,13 @@ describe.each([
       .authenticatedContext(remainingUserId)
       .firestore()
       .doc(path);
-    await waitUntil(async () =>
-      expect((await readConversation()).unreadUserIds).toEqual([
-        remainingUserId,
-      ]),
+    // A client that has read a document as missing can keep reporting it so.
+    await waitUntil(
+      async () =>
+        expect((await stackDb.doc(path).get()).get('unreadUserIds')).toEqual([
+          remainingUserId,
+        ]),
+      TRIGGER_CHAIN_TIMEOUT_MS,
     );
 
     await deletedMember.call(deleteAccountContract, {});
